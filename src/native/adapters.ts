@@ -1,0 +1,94 @@
+import type {Spec} from './NativeTextwardSms';
+
+export type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+export interface SqlStatement {
+  /** One statement with positional parameters. */
+  sql: string;
+  /** The statement runs once per entry; `[[]]` runs it once without parameters. */
+  parameterRows: SqlValue[][];
+}
+
+export interface SqlConnection {
+  /** Runs one statement outside a transaction. The caller vouches for `Row`. */
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Runs all statements in one transaction, rolled back when any fails. */
+  executeBatch(statements: SqlStatement[]): Promise<void>;
+  /** Rejects while a query or batch is in flight. */
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  /** Rejects while another connection is open. */
+  open(): Promise<SqlConnection>;
+  /** Removes the database file with its WAL and shared-memory files. The connection must be closed. */
+  deleteDatabase(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface ClipboardAdapter {
+  /** Android returns an empty string while the app is in the background. */
+  getString(): Promise<string>;
+  setString(text: string): void;
+}
+
+export interface DeviceContact {
+  contactId: string;
+  name: string;
+  photoUri: string | null;
+  phoneNumbers: string[];
+}
+
+/** The read methods require the contacts permission. */
+export interface ContactsAdapter {
+  readContacts(): Promise<DeviceContact[]>;
+  findContact(phoneNumber: string): Promise<DeviceContact | null>;
+  openContact(contactId: string): Promise<void>;
+  openNewContactForm(phoneNumber: string): Promise<void>;
+}
+
+export interface NetworkAdapter {
+  isOnline(): Promise<boolean>;
+  onChange(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface LifecycleAdapter {
+  isForeground(): boolean;
+  onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface LinkAdapter {
+  openUrl(url: string): Promise<void>;
+}
+
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the timer. */
+  setTimer(callback: () => void, delayMs: number): Unsubscribe;
+}
+
+export interface Logger {
+  /** `operation` is a constant. Neither argument may hold message text, a code or an address. */
+  logError(operation: string, error: unknown): void;
+}
+
+/** Everything outside the JavaScript runtime. Each entry point supplies one set. */
+export interface Adapters {
+  sms: Spec;
+  sql: SqlDriver;
+  storage: KeyValueStorage;
+  clipboard: ClipboardAdapter;
+  contacts: ContactsAdapter;
+  network: NetworkAdapter;
+  lifecycle: LifecycleAdapter;
+  links: LinkAdapter;
+  clock: Clock;
+  logger: Logger;
+}
