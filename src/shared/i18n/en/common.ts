@@ -1,1 +1,23 @@
-export const common = {} as const;
+export const common = {
+  appName: 'Textward',
+  unknownSender: 'Unknown sender',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  copy: 'Copy',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Try again',
+  loading: 'Loading',
+  moreOptions: 'More options',
+  clearSearch: 'Clear search',
+  errorTitle: 'Something went wrong',
+  errorMessage: 'This couldn’t be loaded. Try again in a moment.',
+  time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    justNow: 'Just now',
+    minutesAgo: '{{count}} min ago',
+    hoursAgo: '{{count}} h ago',
+  },
+} as const;

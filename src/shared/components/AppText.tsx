@@ -1,0 +1,35 @@
+import {Text, type TextProps, type TextStyle} from 'react-native';
+import type {Tone} from '../theme/theme';
+import {useTheme} from '../theme/ThemeProvider';
+import {fontWeights, typography, type TextVariant} from '../theme/tokens';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Omit for primary text; `neutral` is secondary text. */
+  tone?: Tone;
+  weight?: keyof typeof fontWeights;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  tone,
+  weight,
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const {colors, tones} = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        {color: tone ? tones[tone].color : colors.textPrimary},
+        weight && {fontWeight: fontWeights[weight]},
+        align && {textAlign: align},
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {Tone} from '../theme/theme';
+import {useTheme} from '../theme/ThemeProvider';
+import {MIN_TOUCH_TARGET, radii, spacing} from '../theme/tokens';
+import type {Action} from './action';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {TONE_ICONS} from './toneIcons';
+
+interface BannerProps {
+  text: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A tinted notice. The action wraps below the text when both do not fit on one row. */
+export function Banner({
+  text,
+  tone = 'primary',
+  icon,
+  action,
+  style,
+}: BannerProps) {
+  const {color, container} = useTheme().tones[tone];
+  const Icon = icon ?? TONE_ICONS[tone];
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.banner, {backgroundColor: container}, style]}>
+      <View style={styles.message}>
+        <Icon size={20} color={color} />
+        <AppText variant="detail" style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+      {action && (
+        <Button
+          variant="text"
+          tone={tone}
+          label={action.label}
+          onPress={action.onPress}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    borderRadius: radii.md,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.md,
+    paddingEnd: spacing.xs,
+  },
+  text: {flex: 1},
+});

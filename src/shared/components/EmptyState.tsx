@@ -1,0 +1,74 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import type {Theme, Tone} from '../theme/theme';
+import {radii, spacing} from '../theme/tokens';
+import {useStyles} from '../theme/useStyles';
+import type {Action} from './action';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {IconTile} from './IconTile';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+/** Fills its parent, and scrolls when large text or the keyboard leaves too little height. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+}: EmptyStateProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      <View style={styles.ring}>
+        <IconTile icon={icon} tone={tone} size={96} shape="circle" />
+      </View>
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText
+        variant="bodySmall"
+        tone="neutral"
+        align="center"
+        style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    content: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.xxl,
+    },
+    ring: {
+      padding: spacing.xl,
+      marginBottom: spacing.xl,
+      borderRadius: radii.pill,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.outline,
+    },
+    message: {maxWidth: 300, marginTop: spacing.sm},
+    action: {maxWidth: '100%', marginTop: spacing.xl},
+  });

@@ -1,0 +1,67 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../theme/tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back button. Without it the header is a root screen's, with a large title. */
+  onBack?: () => void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  actions,
+}: ScreenHeaderProps) {
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.header, onBack ? styles.nested : styles.root]}>
+      {onBack && (
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'title' : 'display'}
+          numberOfLines={1}
+          adjustsFontSizeToFit={!onBack}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" tone="neutral" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 64,
+    paddingVertical: spacing.xs,
+  },
+  root: {paddingStart: spacing.lg, paddingEnd: spacing.md},
+  nested: {paddingHorizontal: spacing.xs},
+  leading: {marginEnd: spacing.md},
+  titles: {flex: 1, marginEnd: spacing.sm},
+  actions: {flexDirection: 'row', alignItems: 'center'},
+});

@@ -1,0 +1,67 @@
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfigParams} from 'react-native-toast-message';
+import type {Theme} from '../theme/theme';
+import {ThemeProvider, useTheme} from '../theme/ThemeProvider';
+import {FLOATING_SHADOW} from '../theme/tokens';
+import {useStyles} from '../theme/useStyles';
+import {Banner} from './Banner';
+import {TOAST_TYPE, type ToastContent} from './showToast';
+
+/** Exceeds the height of the tab bar and of the compose bar. */
+const BOTTOM_BAR_CLEARANCE = 88;
+
+const toastConfig = {
+  [TOAST_TYPE]: ({isVisible, props, hide}: ToastConfigParams<ToastContent>) =>
+    isVisible ? <ToastBanner {...props} onHide={hide} /> : null,
+};
+
+/** Mount once, after the navigator. It uses the opposite theme to stand out from the screen. */
+export function ToastHost() {
+  const {isDark} = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <ThemeProvider preference={isDark ? 'light' : 'dark'}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+      />
+    </ThemeProvider>
+  );
+}
+
+function ToastBanner({
+  text,
+  tone,
+  action,
+  onHide,
+}: ToastContent & {onHide: () => void}) {
+  const styles = useStyles(createStyles);
+  const hidingAction = action && {
+    label: action.label,
+    // Hides first, because the action may show another toast.
+    onPress: () => {
+      onHide();
+      action.onPress();
+    },
+  };
+  return (
+    <Banner
+      text={text}
+      tone={tone}
+      action={hidingAction}
+      style={styles.toast}
+    />
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    toast: {
+      width: '92%',
+      maxWidth: 480,
+      backgroundColor: colors.surface,
+      boxShadow: FLOATING_SHADOW,
+    },
+  });
