@@ -1,0 +1,60 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {open} from 'react-native-nitro-sqlite';
+import type {SqlConnection, SqlDriver, SqlValue} from '../adapters';
+import {toBatchCommands, toBindings} from './sqlBindings';
+
+export const DATABASE_NAME = 'textward.db';
+
+/** Relative to the app's files directory. It holds only the database and its journal files. */
+const DATABASE_DIRECTORY = 'database';
+
+/** Converts an exception of the synchronous `operation` into a rejection. */
+function runAsPromise<Result>(operation: () => Result): Promise<Result> {
+  return new Promise(resolve => resolve(operation()));
+}
+
+export function createDeviceSqlDriver(): SqlDriver {
+  let isOpen = false;
+
+  function openConnection(): SqlConnection {
+    const database = open({name: DATABASE_NAME, location: DATABASE_DIRECTORY});
+    isOpen = true;
+
+    return {
+      async query<Row>(sql: string, parameters: SqlValue[] = []) {
+        const {rows} = await database.executeAsync(sql, toBindings(parameters));
+        return rows._array as Row[];
+      },
+      async executeBatch(statements) {
+        const commands = toBatchCommands(statements);
+        // nitro-sqlite rejects an empty batch.
+        if (commands.length > 0) {
+          await database.executeBatchAsync(commands);
+        }
+      },
+      close: () =>
+        runAsPromise(() => {
+          database.close();
+          isOpen = false;
+        }),
+    };
+  }
+
+  return {
+    open: () => runAsPromise(openConnection),
+    async deleteDatabase() {
+      if (isOpen) {
+        throw new Error('deleteDatabase requires a closed connection');
+      }
+      // nitro-sqlite's own delete leaves the WAL file, which holds message text.
+      const directoryPath = `${DocumentDirectoryPath}/${DATABASE_DIRECTORY}`;
+      if (await exists(directoryPath)) {
+        await unlink(directoryPath);
+      }
+    },
+  };
+}
