@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import type {Theme} from '../theme/theme';
@@ -20,13 +20,19 @@ const toastConfig = {
 export function ToastHost() {
   const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
   return (
     <ThemeProvider preference={isDark ? 'light' : 'dark'}>
-      <Toast
-        config={toastConfig}
-        position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
-      />
+      {/* The library avoids the keyboard only on iOS. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View style={styles.aboveKeyboard}>
+          <Toast
+            config={toastConfig}
+            position="bottom"
+            bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+          />
+        </View>
+      </KeyboardAvoidingView>
     </ThemeProvider>
   );
 }
@@ -58,6 +64,8 @@ function ToastBanner({
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
+    layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+    aboveKeyboard: {flex: 1, pointerEvents: 'box-none'},
     toast: {
       width: '92%',
       maxWidth: 480,

@@ -9,5 +9,5 @@ export function groupCode(code: string): string {
 
 /** Separates the characters so that a screen reader says them one by one. */
 export function spellCode(code: string): string {
-  return [...code].join(' ');
+  return code.split('').join(' ');
 }

@@ -69,7 +69,7 @@ export const darkPalette: Palette = {
   safeContainer: '#1C3F46',
   review: '#F59E0B',
   reviewContainer: '#3E3B34',
-  suspicious: '#FF6862',
+  suspicious: '#FF847F',
   suspiciousContainer: '#3D2D3C',
   neutralContainer: '#293548',
   pressed: 'rgba(248, 250, 252, 0.1)',
