@@ -1,0 +1,160 @@
+import Database from 'better-sqlite3';
+import {rmSync} from 'node:fs';
+import type {
+  SqlConnection,
+  SqlDriver,
+  SqlStatement,
+  SqlValue,
+} from '../../src/native/adapters';
+
+export interface SqliteDriver extends SqlDriver {
+  /** Ends the open connection as process death does: its pending and later calls never settle. */
+  terminateConnection(): void;
+  /** Runs one statement outside the app's connection and returns its rows. */
+  inspect<Row>(sql: string, parameters?: SqlValue[]): Row[];
+  /** While `isFailing`, each batch rejects and writes nothing, as on a full disk. */
+  setBatchesFailing(isFailing: boolean): void;
+}
+
+const FILE_SUFFIXES = ['', '-wal', '-shm'];
+
+/** Binds whole numbers as INTEGER, as nitro-sqlite does; better-sqlite3 would bind them as REAL. */
+function convertParameter(value: unknown): string | number | bigint | null {
+  if (typeof value === 'number') {
+    return Number.isSafeInteger(value) ? BigInt(value) : value;
+  }
+  if (typeof value === 'string' || value === null) {
+    return value;
+  }
+  throw new TypeError(
+    `An SQL parameter has type ${typeof value}; expected string, number or null`,
+  );
+}
+
+function runStatement<Row>(
+  statement: Database.Statement,
+  parameters: SqlValue[],
+): Row[] {
+  const values = parameters.map(convertParameter);
+  if (statement.reader) {
+    return statement.all(values) as Row[];
+  }
+  statement.run(values);
+  return [];
+}
+
+/**
+ * Creates a driver that is as strict as nitro-sqlite. Without `filePath` the
+ * database is in memory and survives `close`.
+ */
+export function createSqliteDriver(filePath?: string): SqliteDriver {
+  let database: Database.Database | null = null;
+  let openConnection: SqlConnection | null = null;
+  let areBatchesFailing = false;
+
+  function getDatabase(): Database.Database {
+    database ??= new Database(filePath ?? ':memory:');
+    return database;
+  }
+
+  function closeDatabase(): void {
+    database?.close();
+    database = null;
+  }
+
+  function releaseConnection(): void {
+    openConnection = null;
+    if (filePath !== undefined) {
+      closeDatabase();
+    }
+  }
+
+  function createConnection(): SqlConnection {
+    const statementCache = new Map<string, Database.Statement>();
+    let pendingCallCount = 0;
+    let isClosed = false;
+
+    function prepareStatement(sql: string): Database.Statement {
+      // SQLite applies or reads some pragmas while preparing them.
+      const cached = /^\s*PRAGMA/i.test(sql)
+        ? undefined
+        : statementCache.get(sql);
+      const statement = cached ?? getDatabase().prepare(sql);
+      statementCache.set(sql, statement);
+      return statement;
+    }
+
+    function runBatch(statements: SqlStatement[]): void {
+      if (areBatchesFailing) {
+        throw new Error('database or disk is full');
+      }
+      getDatabase().transaction(() => {
+        for (const {sql, parameterRows} of statements) {
+          for (const parameters of parameterRows) {
+            runStatement(prepareStatement(sql), parameters);
+          }
+        }
+      })();
+    }
+
+    async function enqueueCall<Result>(run: () => Result): Promise<Result> {
+      if (isClosed) {
+        throw new Error('The connection is closed');
+      }
+      pendingCallCount += 1;
+      await Promise.resolve();
+      if (openConnection !== connection) {
+        return new Promise<never>(() => undefined);
+      }
+      pendingCallCount -= 1;
+      return run();
+    }
+
+    const connection: SqlConnection = {
+      query: <Row>(sql: string, parameters: SqlValue[] = []) =>
+        enqueueCall(() => runStatement<Row>(prepareStatement(sql), parameters)),
+      executeBatch: statements => enqueueCall(() => runBatch(statements)),
+      async close() {
+        if (pendingCallCount > 0) {
+          throw new Error(
+            `Cannot close with ${pendingCallCount} calls in flight`,
+          );
+        }
+        isClosed = true;
+        if (openConnection === connection) {
+          releaseConnection();
+        }
+      },
+    };
+    return connection;
+  }
+
+  return {
+    async open() {
+      if (openConnection) {
+        throw new Error('A connection is already open');
+      }
+      openConnection = createConnection();
+      return openConnection;
+    },
+    async deleteDatabase() {
+      if (openConnection) {
+        throw new Error(
+          'Cannot delete the database while a connection is open',
+        );
+      }
+      closeDatabase();
+      if (filePath !== undefined) {
+        FILE_SUFFIXES.forEach(suffix =>
+          rmSync(filePath + suffix, {force: true}),
+        );
+      }
+    },
+    terminateConnection: releaseConnection,
+    inspect: <Row>(sql: string, parameters: SqlValue[] = []) =>
+      runStatement<Row>(getDatabase().prepare(sql), parameters),
+    setBatchesFailing(isFailing) {
+      areBatchesFailing = isFailing;
+    },
+  };
+}
