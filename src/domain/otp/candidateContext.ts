@@ -1,0 +1,99 @@
+import type {KeywordKind, Keywords} from './findKeywords';
+import type {Roles} from './lexicon';
+import type {Token} from './tokenize';
+
+/** The nearest keyword on one side of a candidate, within its sentence. */
+interface KeywordMatch {
+  kind: KeywordKind;
+  /** The tokens between the keyword and the candidate's connectors. */
+  gap: Token[];
+}
+
+/** One side of a candidate. Connectors are copulas, fillers and punctuation. */
+export interface Side {
+  hasCopula: boolean;
+  /** Whether a colon or a dash is among the connectors. */
+  hasSeparator: boolean;
+  hasBracket: boolean;
+  /** Whether the sentence, line or clause ends beside the candidate. */
+  isBoundary: boolean;
+  /** The roles of the nearest token that is not a connector. */
+  neighborRoles: Roles;
+  keyword: KeywordMatch | null;
+}
+
+/** Bounds the work for each candidate, which keeps the total time linear. */
+const MAX_CONNECTOR_COUNT = 8;
+const MAX_GAP_LENGTH = 36;
+
+function isConnector({kind, roles}: Token): boolean {
+  return kind === 'word'
+    ? Boolean(roles.copula || roles.filler)
+    : kind !== 'number' && kind !== 'candidate' && kind !== 'sentenceEnd';
+}
+
+function findKeyword(
+  tokens: Token[],
+  keywords: Keywords,
+  startIndex: number,
+  step: 1 | -1,
+): KeywordMatch | null {
+  const gap: Token[] = [];
+  for (let index = startIndex; gap.length <= MAX_GAP_LENGTH; index += step) {
+    const token = tokens[index];
+    const kind = keywords.get(index);
+    // The keyword of another value, as in "OTP (ref code AB12) is 4821".
+    if (kind && (kind !== 'nonOtp' || gap.length === 0)) {
+      return {kind, gap};
+    }
+    if (!token || token.kind === 'sentenceEnd') {
+      break;
+    }
+    gap.push(token);
+  }
+  return null;
+}
+
+/** Describes what precedes (`step` -1) or follows (`step` 1) a candidate. */
+export function describeSide(
+  tokens: Token[],
+  keywords: Keywords,
+  candidateIndex: number,
+  step: 1 | -1,
+): Side {
+  const connectors: Token[] = [];
+  let index = candidateIndex + step;
+  let neighbor = tokens[index];
+  const adjacentKind = neighbor?.kind ?? 'sentenceEnd';
+  while (
+    neighbor &&
+    isConnector(neighbor) &&
+    !keywords.has(index) &&
+    connectors.length < MAX_CONNECTOR_COUNT
+  ) {
+    connectors.push(neighbor);
+    index += step;
+    neighbor = tokens[index];
+  }
+  const hasSeparator = connectors.some(
+    ({kind}) => kind === 'colon' || kind === 'dash',
+  );
+  const isDetached = connectors.some(
+    ({kind}) =>
+      kind === 'comma' ||
+      kind === 'closingBracket' ||
+      (kind === 'lineBreak' && (step === 1 || !hasSeparator)),
+  );
+  return {
+    hasCopula: connectors.some(({roles}) => roles.copula),
+    hasSeparator,
+    hasBracket: adjacentKind.endsWith('Bracket'),
+    isBoundary:
+      adjacentKind !== 'word' &&
+      adjacentKind !== 'number' &&
+      adjacentKind !== 'candidate' &&
+      adjacentKind !== 'colon',
+    neighborRoles: neighbor && !isDetached ? neighbor.roles : {},
+    keyword: findKeyword(tokens, keywords, index, step),
+  };
+}

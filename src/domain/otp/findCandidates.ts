@@ -1,0 +1,163 @@
+import {findTerm} from './lexicon';
+
+/** A code-shaped part of the text, from `start` up to but excluding `end`. */
+export interface Candidate {
+  /** The value to copy, without separators or prefix. */
+  code: string;
+  shape: 'digits' | 'alphanumeric' | 'letters';
+  start: number;
+  end: number;
+}
+
+/**
+ * From a digit to the end of its word, date, amount or phone number. A duration
+ * after a comma, as in "482913,5分钟", is not a decimal part.
+ */
+const NUMERIC_RUN =
+  /\d[A-Za-z\d]*(?:(?:[-/:]|[.,](?!\d\d? ?(?:分|min)))\d[A-Za-z\d]*)*/g;
+const SPACED_DIGITS = /\d{1,5}(?: \d{1,5}(?![A-Za-z\d]|[-.,/:]\d))+/y;
+const SPLIT_CODE =
+  /^(?:\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|\d\d \d\d \d\d|\d(?:[ -]\d){3,7})$/;
+const MIN_PHONE_DIGIT_COUNT = 9;
+const DIGIT_CODE = /^\d{4,8}$/;
+const ALPHANUMERIC_CODE = /^[A-Za-z\d]{6,8}$/;
+const DIGITS_IN_WORD = /^([A-Za-z]*)(\d{4,8})([A-Za-z]*)$/;
+const MASKED_NUMBER = /^\d*[Xx]{2,}\d+$/;
+const LETTER_CODE = /(?::|：| is) ?([A-Z]{6,8})(?=[.,\n]|\s*$| \()/;
+const BRAND_PREFIX = /(?:^|[^A-Za-z\d-])([A-Z]{1,4})-$/;
+const MAX_BRAND_PREFIX_LENGTH = 6;
+
+function isAsciiLetter(character: string): boolean {
+  return (
+    (character >= 'a' && character <= 'z') ||
+    (character >= 'A' && character <= 'Z')
+  );
+}
+
+function getRoles(word: string) {
+  return findTerm(word.toLowerCase())?.roles ?? {};
+}
+
+/** Whether the adjacent symbols make the range part of a longer expression. */
+function isEmbedded(text: string, start: number, end: number): boolean {
+  const before = text.slice(Math.max(0, start - 2), start);
+  const after = text.slice(end, end + 2);
+  const isEmphasized = /^[^*\d]?\*$/.test(before) && /^\*[^*\d]?$/.test(after);
+  return (
+    !isEmphasized &&
+    (/[*+@_/•]$|\.\.$|[*•] $/.test(before) || /^(?:[*#%_/+]|@\w)/.test(after))
+  );
+}
+
+/** The length of a prefix such as "G-" that ends at `start`, else 0. */
+function getBrandPrefixLength(text: string, start: number): number {
+  if (text.charAt(start - 1) !== '-') {
+    return 0;
+  }
+  const before = text.slice(
+    Math.max(0, start - MAX_BRAND_PREFIX_LENGTH),
+    start,
+  );
+  const prefix = BRAND_PREFIX.exec(before)?.[1];
+  if (!prefix || (prefix.length > 1 && findTerm(prefix.toLowerCase()))) {
+    return 0;
+  }
+  return prefix.length + 1;
+}
+
+function createDigitCandidate(
+  text: string,
+  start: number,
+  end: number,
+): Candidate {
+  return {
+    code: text.slice(start, end).replace(/\D/g, ''),
+    shape: 'digits',
+    start: start - getBrandPrefixLength(text, start),
+    end,
+  };
+}
+
+/** Parses a word of letters and digits: "HX4R9P", "OTP4821" or "Rs5000". */
+function parseMixedWord(
+  text: string,
+  start: number,
+  end: number,
+): Candidate | null {
+  const word = text.slice(start, end);
+  const [, prefix = '', digits, suffix = ''] = DIGITS_IN_WORD.exec(word) ?? [];
+  if (digits) {
+    const prefixRoles = getRoles(prefix);
+    const suffixRoles = getRoles(suffix);
+    if (prefixRoles.currency || prefixRoles.label || suffixRoles.currency) {
+      return null;
+    }
+    const isMissingSpace = prefix
+      ? prefixRoles.otpNoun || prefixRoles.codeNoun || prefix === 'is'
+      : suffix === 'is' || /^[A-Z][a-z]{2,}$|^Do$/.test(suffix);
+    if (isMissingSpace) {
+      const digitStart = start + prefix.length;
+      return createDigitCandidate(text, digitStart, digitStart + digits.length);
+    }
+  }
+  return ALPHANUMERIC_CODE.test(word) && !MASKED_NUMBER.test(word)
+    ? {code: word, shape: 'alphanumeric', start, end}
+    : null;
+}
+
+function parseRun(text: string, start: number, end: number): Candidate | null {
+  if (end - start < 4 || isEmbedded(text, start, end)) {
+    return null;
+  }
+  const run = text.slice(start, end);
+  if (DIGIT_CODE.test(run) || SPLIT_CODE.test(run)) {
+    return createDigitCandidate(text, start, end);
+  }
+  return /[A-Za-z]/.test(run) ? parseMixedWord(text, start, end) : null;
+}
+
+/** The end of a spaced code or phone number that begins at `start`, else null. */
+function findSpacedNumberEnd(text: string, start: number): number | null {
+  SPACED_DIGITS.lastIndex = start;
+  const number = SPACED_DIGITS.exec(text)?.[0];
+  return number &&
+    (SPLIT_CODE.test(number) ||
+      number.replaceAll(' ', '').length >= MIN_PHONE_DIGIT_COUNT)
+    ? start + number.length
+    : null;
+}
+
+function findLetterCandidate(text: string): Candidate | null {
+  const match = LETTER_CODE.exec(text);
+  const code = match?.[1];
+  // A word such as "EXPIRED" or "INVALID" is a status, not a code.
+  if (!code || /(?:ED|ING|VALID)$/.test(code) || findTerm(code.toLowerCase())) {
+    return null;
+  }
+  const end = match.index + match[0].length;
+  return {code, shape: 'letters', start: end - code.length, end};
+}
+
+/** The candidates of `text`, whose digits must be ASCII, in text order. */
+export function findCandidates(text: string): Candidate[] {
+  const candidates: Candidate[] = [];
+  NUMERIC_RUN.lastIndex = 0;
+  for (let run = NUMERIC_RUN.exec(text); run; run = NUMERIC_RUN.exec(text)) {
+    let start = run.index;
+    while (isAsciiLetter(text.charAt(start - 1))) {
+      start--;
+    }
+    const end = findSpacedNumberEnd(text, start) ?? NUMERIC_RUN.lastIndex;
+    NUMERIC_RUN.lastIndex = end;
+    const candidate = parseRun(text, start, end);
+    if (candidate) {
+      candidates.push(candidate);
+    }
+  }
+  const letterCandidate = findLetterCandidate(text);
+  if (letterCandidate) {
+    candidates.push(letterCandidate);
+    candidates.sort((first, second) => first.start - second.start);
+  }
+  return candidates;
+}

@@ -1,0 +1,26 @@
+import type {KeywordTable} from '../keywordTable';
+
+export const FRENCH: KeywordTable = {
+  codeNoun: 'code',
+  passwordNoun: 'mot de passe',
+  otpQualifier: `sécurité, accès, usage unique, unique, temporaire, provisoire,
+    confidentiel, livraison, retrait`,
+  authentication: `authentifi*, connexion, connecter, inscription, valider,
+    confirmer, activer, réinitialis*, modifier`,
+  nonOtpQualifier: `promotionnel, réduction, avantage, erreur, réservation,
+    suivi, parrainage, barres`,
+  nonOtpContext: `réduction, remise, soldes, offre, offert*, profitez,
+    réservation`,
+  label: `carte, compte, commande, colis, dossier, numéro, montant, solde,
+    appelez`,
+  copula: 'est, comme',
+  filler: 'le, votre, ton, ce, d, l, à, suivant',
+  preposition: 'au, pour, sur, avec',
+  inputVerb: 'saisissez, saisir, entrez, tapez, utilisez',
+  secrecy: 'jamais, personne, partagez, communiquez',
+  validity: 'valable, valide, pendant',
+  second: 'seconde, secondes',
+  minute: 'mn',
+  hour: 'heure, heures',
+  day: 'jour, jours',
+};

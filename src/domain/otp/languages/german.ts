@@ -1,0 +1,28 @@
+import type {KeywordTable} from '../keywordTable';
+
+export const GERMAN: KeywordTable = {
+  otpNoun: `smstan, sms tan, mobiletan, die tan, ihre tan, deine tan, tan für,
+    tan lautet, bestätigungsnummer`,
+  codeNoun: 'code',
+  passwordNoun: 'passwort, kennwort, *passwort, *kennwort, tan',
+  otpQualifier: `sicherheit*, einmal*, zugang*, freigabe, freischalt*, abhol*,
+    prüf`,
+  authentication: `bestätig*, anmeld*, aktivier*, registrier*, authentifizier*,
+    einloggen`,
+  nonOtpQualifier: `fehler, gutschein, rabatt, aktions, buchungs, sendungs,
+    vorteils, strich`,
+  nonOtpContext: 'rabatt*, gutschein*, sparst, sparen, angebot*, buchung',
+  label: `karte, konto, iban, nr, nummer, bestellung, auftrag, sendung, betrag,
+    kundennummer`,
+  copula: 'ist, lautet, als',
+  filler: 'der, die, das, den, ihr, ihre, ihren, dein, deine, deinen',
+  preposition: 'für, unter, vom, von, auf, über',
+  inputVerb: 'gib, geben, verwende*, nutze',
+  secrecy: 'niemals, niemand*',
+  abbreviation: 'nr',
+  validity: 'gültig*, gilt, verfällt, läuft, innerhalb',
+  second: 'sekunde, sekunden, sek',
+  minute: 'minuten',
+  hour: 'stunde, stunden, std',
+  day: 'tag, tage',
+};

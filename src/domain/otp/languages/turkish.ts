@@ -1,0 +1,21 @@
+import type {KeywordTable} from '../keywordTable';
+
+export const TURKISH: KeywordTable = {
+  codeNoun: 'kod, kodu, kodun*, koduyla',
+  passwordNoun: 'şifre*, parola*',
+  otpQualifier: `güvenlik, onay, kullanımlık, teslimat, geçici, akıllı, akilli,
+    kullanimlik`,
+  authentication: `doğrula*, giriş*, aktivasyon, onayla*, sıfırlama, sifirlama`,
+  nonOtpQualifier: `indirim, kampanya, kupon, promosyon, posta, hata, takip,
+    rezervasyon, referans, davet`,
+  nonOtpContext: 'indirim*, kampanya*, kazan*, fırsat*, firsat*, hediye',
+  label: 'kart, hesap, sipariş, mersis, hattı, hatti, tutar',
+  currency: 'tl',
+  unit: 'ile biten, nolu, numaralı, numarali, puan',
+  secrecy: 'kimse*, paylaş*',
+  validity: 'geçerli*, süre*, içinde, içerisinde',
+  second: 'saniye*, sn',
+  minute: 'dakika*, dk',
+  hour: 'saat, saattir',
+  day: 'gün',
+};

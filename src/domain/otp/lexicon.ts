@@ -1,0 +1,116 @@
+import {foldText} from '../text/foldText';
+import type {KeywordRole, KeywordTable} from './keywordTable';
+import {KEYWORD_TABLES} from './keywordTables';
+
+export type Roles = Partial<Record<KeywordRole, true>>;
+
+/** A folded keyword, with the roles that all `tables` together give it. */
+export interface Term {
+  text: string;
+  roles: Roles;
+  tables: KeywordTable[];
+  /** The tables that list the term as an `ambiguousCopula`. */
+  copulaTables: KeywordTable[];
+}
+
+interface Lexicon {
+  /** Words and space-separated phrases. */
+  exactTerms: Map<string, Term>;
+  /** The word count of the longest phrase that each word starts. */
+  phraseLengths: Map<string, number>;
+  /** `prefix*` terms by their first `PREFIX_KEY_LENGTH` letters. */
+  prefixTerms: Map<string, Term[]>;
+  /** `*suffix` terms by their last `SUFFIX_KEY_LENGTH` letters. */
+  suffixTerms: Map<string, Term[]>;
+  /** Terms of unspaced scripts by their first character. */
+  unspacedTerms: Map<string, Term[]>;
+}
+
+export const PREFIX_KEY_LENGTH = 4;
+export const SUFFIX_KEY_LENGTH = 3;
+/** Thai, Hangul, kana and Han, as the ranges of a character class. */
+export const UNSPACED_SCRIPTS =
+  '\\u0e00-\\u0e7f\\u1100-\\u11ff\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7af';
+export const UNSPACED_START = new RegExp(`^[${UNSPACED_SCRIPTS}]`);
+
+function collectTerms(): Map<string, Term> {
+  const terms = new Map<string, Term>();
+  for (const table of KEYWORD_TABLES) {
+    for (const role of Object.keys(table) as KeywordRole[]) {
+      for (const keyword of foldText(table[role] ?? '').split(',')) {
+        const text = keyword.trim();
+        let term = terms.get(text);
+        if (!term) {
+          term = {text, roles: {}, tables: [], copulaTables: []};
+          terms.set(text, term);
+        }
+        term.roles[role] = true;
+        (role === 'ambiguousCopula' ? term.copulaTables : term.tables).push(
+          table,
+        );
+      }
+    }
+  }
+  return terms;
+}
+
+/** Keeps each bucket sorted by descending length, so the longest term wins. */
+function addToBucket(buckets: Map<string, Term[]>, key: string, term: Term) {
+  const bucket = buckets.get(key);
+  if (bucket) {
+    bucket.push(term);
+    bucket.sort((first, second) => second.text.length - first.text.length);
+  } else {
+    buckets.set(key, [term]);
+  }
+}
+
+function addTerm(lexicon: Lexicon, term: Term) {
+  const {text} = term;
+  if (text.endsWith('*')) {
+    const key = text.slice(0, PREFIX_KEY_LENGTH);
+    addToBucket(lexicon.prefixTerms, key, {...term, text: text.slice(0, -1)});
+  } else if (text.startsWith('*')) {
+    const key = text.slice(-SUFFIX_KEY_LENGTH);
+    addToBucket(lexicon.suffixTerms, key, {...term, text: text.slice(1)});
+  } else if (UNSPACED_START.test(text)) {
+    addToBucket(lexicon.unspacedTerms, text.charAt(0), term);
+  } else {
+    lexicon.exactTerms.set(text, term);
+    const [firstWord = '', ...otherWords] = text.split(' ');
+    if (otherWords.length >= (lexicon.phraseLengths.get(firstWord) ?? 1)) {
+      lexicon.phraseLengths.set(firstWord, otherWords.length + 1);
+    }
+  }
+}
+
+function buildLexicon(): Lexicon {
+  const lexicon: Lexicon = {
+    exactTerms: new Map(),
+    phraseLengths: new Map(),
+    prefixTerms: new Map(),
+    suffixTerms: new Map(),
+    unspacedTerms: new Map(),
+  };
+  collectTerms().forEach(term => addTerm(lexicon, term));
+  return lexicon;
+}
+
+let cachedLexicon: Lexicon | undefined;
+
+/** The index of all keyword tables, built on first use. */
+export function getLexicon(): Lexicon {
+  cachedLexicon ??= buildLexicon();
+  return cachedLexicon;
+}
+
+/** The term that matches the folded `word` exactly or by prefix. */
+export function findTerm(word: string): Term | undefined {
+  const {exactTerms, prefixTerms} = getLexicon();
+  return (
+    exactTerms.get(word) ??
+    prefixTerms
+      .get(word.slice(0, PREFIX_KEY_LENGTH))
+      ?.find(term => word.startsWith(term.text))
+  );
+}
