@@ -67,7 +67,7 @@ const createStyles = ({colors}: Theme) =>
       borderRadius: radii.pill,
       borderWidth: 1,
       borderStyle: 'dashed',
-      borderColor: colors.outline,
+      borderColor: colors.border,
     },
     message: {maxWidth: 300, marginTop: spacing.sm},
     action: {maxWidth: '100%', marginTop: spacing.xl},
