@@ -1,0 +1,28 @@
+import type {TextRange} from '../text/textRange';
+
+/** The start of a top-level domain, the end of an IPv4 address, or a scheme separator. */
+const LINK_MARKERS =
+  /\.(?:[a-zA-Z\u00c0-\u1fff]{2}|\d{1,3}\.\d{1,3}\.\d)|:\/\//g;
+
+/** Whitespace, and the Thai and East Asian characters that touch a link without a space. */
+const SEPARATOR = /[\s\u0e00-\u0e7f\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef]/;
+const SEPARATORS = new RegExp(SEPARATOR, 'g');
+
+/** Returns the ranges of the words in `text` that may contain a link. */
+export function findLinkCandidates(text: string): TextRange[] {
+  const candidates: TextRange[] = [];
+  LINK_MARKERS.lastIndex = 0;
+  let marker = LINK_MARKERS.exec(text);
+  while (marker) {
+    let start = marker.index;
+    while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) {
+      start--;
+    }
+    SEPARATORS.lastIndex = marker.index;
+    const end = SEPARATORS.exec(text)?.index ?? text.length;
+    candidates.push({start, end});
+    LINK_MARKERS.lastIndex = end;
+    marker = LINK_MARKERS.exec(text);
+  }
+  return candidates;
+}

@@ -1,0 +1,25 @@
+import {buildPhraseIndex, matchPhrases} from '../phrases/phraseIndex';
+import {tokenize} from '../tokenize';
+
+test.each([
+  ['act now|today', 'please act today', ['act today']],
+  ['pay the? fee', 'pay fee, pay the fee', ['pay fee', 'pay the fee']],
+  ['within # hours', 'within 1,000 hours', ['within 1,000 hours']],
+  ['is|has-been locked', 'it has been locked', ['has been locked']],
+  ['act now fast?', 'act now fast', ['act now fast', 'act now']],
+  ['Último aviso', 'ultimo aviso', ['ultimo aviso']],
+  ['紧急', '这是紧急通知', ['紧 急']],
+  ['act now', 'react nowhere', []],
+  ['act now', 'a class act. now go', []],
+])('pattern %j in %j matches %j', (pattern, text, expected) => {
+  const tokens = tokenize(text);
+
+  const matches = matchPhrases(
+    buildPhraseIndex([{urgency: [pattern]}]),
+    tokens,
+  );
+
+  expect(
+    matches.map(({start, end}) => tokens.slice(start, end).join(' ')),
+  ).toEqual(expected);
+});

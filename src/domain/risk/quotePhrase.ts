@@ -1,0 +1,22 @@
+import {foldText} from '../text/foldText';
+import {mapToOriginalRanges} from '../text/mapToOriginalRanges';
+import type {MessageAnalysis} from './analyzeMessage';
+import type {PhraseMatch} from './phrases/phraseIndex';
+
+/** Returns `phrase` as the message spells it. */
+export function quotePhrase(
+  {prose, tokens}: MessageAnalysis,
+  phrase: PhraseMatch,
+): string {
+  const foldedProse = foldText(prose);
+  const foldedRange = {start: 0, end: 0};
+  tokens.slice(0, phrase.end).forEach((token, tokenIndex) => {
+    const tokenStart = foldedProse.indexOf(token, foldedRange.end);
+    if (tokenIndex === phrase.start) {
+      foldedRange.start = tokenStart;
+    }
+    foldedRange.end = tokenStart + token.length;
+  });
+  const [range = foldedRange] = mapToOriginalRanges(prose, [foldedRange]);
+  return prose.slice(range.start, range.end).replace(/\s+/g, ' ');
+}
