@@ -5,6 +5,7 @@ test.each([
   ['act now|today', 'please act today', ['act today']],
   ['pay the? fee', 'pay fee, pay the fee', ['pay fee', 'pay the fee']],
   ['within # hours', 'within 1,000 hours', ['within 1,000 hours']],
+  ['#-digit pin', 'a 4-digit pin', ['4 digit pin']],
   ['is|has-been locked', 'it has been locked', ['has been locked']],
   ['act now fast?', 'act now fast', ['act now fast', 'act now']],
   ['Último aviso', 'ultimo aviso', ['ultimo aviso']],

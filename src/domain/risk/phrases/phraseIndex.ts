@@ -53,7 +53,7 @@ export function matchPhrases(
   }
 
   tokens.forEach((token, start) => {
-    if (index.transitions.has(token)) {
+    if (index.transitions.has(token) || isNumber(token)) {
       collectMatches(index, start, start);
     }
   });

@@ -10,6 +10,5 @@ export type PhraseGroup =
  * The phrase patterns of one language. A pattern is a space-separated sequence of slots:
  * `a|b` matches either alternative, a trailing `?` makes the slot optional, `#` matches any
  * number, and a hyphen joins several words into one alternative. Case and accents are ignored.
- * A pattern cannot start with `#`.
  */
 export type PhraseList = Partial<Record<PhraseGroup, readonly string[]>>;
