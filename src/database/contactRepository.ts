@@ -1,0 +1,53 @@
+import {foldText} from '../domain/text/foldText';
+import type {Contact} from '../domain/thread';
+import type {Database} from './createDatabase';
+import {createStatement, IN_LIST, toJsonList} from './statements';
+
+const SELECT_CONTACTS = `SELECT contact_id AS contactId, name, photo_uri AS photoUri,
+  normalized_address AS normalizedAddress FROM contacts`;
+
+export function listContacts(database: Database): Promise<Contact[]> {
+  return database.query<Contact>(SELECT_CONTACTS);
+}
+
+export function findContacts(
+  database: Database,
+  normalizedAddresses: Iterable<string>,
+): Promise<Contact[]> {
+  return database.query<Contact>(
+    `${SELECT_CONTACTS} WHERE normalized_address ${IN_LIST}`,
+    [toJsonList(normalizedAddresses)],
+  );
+}
+
+/** Also marks the senders' local verdicts as outdated, since some risk signals skip contacts. */
+export function saveContactChanges(
+  database: Database,
+  changedContacts: Contact[],
+  removedAddresses: string[],
+): Promise<void> {
+  const addressList = toJsonList([
+    ...changedContacts.map(contact => contact.normalizedAddress),
+    ...removedAddresses,
+  ]);
+  return database.write([
+    createStatement(
+      `DELETE FROM contacts WHERE normalized_address ${IN_LIST}`,
+      [addressList],
+    ),
+    {
+      sql: 'INSERT INTO contacts VALUES (?, ?, ?, ?, ?)',
+      parameterRows: changedContacts.map(contact => [
+        contact.normalizedAddress,
+        contact.contactId,
+        contact.name,
+        contact.photoUri,
+        foldText(contact.name),
+      ]),
+    },
+    createStatement(
+      `UPDATE messages SET rules_version = 0 WHERE direction = 'in' AND thread_id ${IN_LIST}`,
+      [addressList],
+    ),
+  ]);
+}

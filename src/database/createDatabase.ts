@@ -1,0 +1,96 @@
+import {Mutex} from 'async-mutex';
+import type {
+  SqlConnection,
+  SqlDriver,
+  SqlStatement,
+  SqlValue,
+  Unsubscribe,
+} from '../native/adapters';
+import {migrate} from './migrations/migrate';
+
+export interface Database {
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Runs `statements` in one transaction, then notifies the change listeners. */
+  write(statements: SqlStatement[]): Promise<void>;
+  onChange(listener: () => void): Unsubscribe;
+  /** Closes the connection. The next query or write reopens it. */
+  close(): Promise<void>;
+  /** Removes the database files. The next query or write creates an empty database. */
+  deleteFiles(): Promise<void>;
+}
+
+// secure_delete overwrites deleted text. synchronous=FULL makes a commit survive power loss.
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  'PRAGMA synchronous = FULL',
+  'PRAGMA secure_delete = ON',
+];
+
+async function openConnection(driver: SqlDriver): Promise<SqlConnection> {
+  const connection = await driver.open();
+  try {
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await connection.query(pragma);
+    }
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+/** Opens and migrates on first use, and runs one call at a time. */
+export function createDatabase(driver: SqlDriver): Database {
+  const mutex = new Mutex();
+  const listeners = new Set<() => void>();
+  let connection: SqlConnection | null = null;
+
+  function runWithConnection<Result>(
+    operation: (openedConnection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      connection ??= await openConnection(driver);
+      return operation(connection);
+    });
+  }
+
+  async function closeConnection(): Promise<void> {
+    await connection?.close();
+    connection = null;
+  }
+
+  function notifyListeners(): void {
+    listeners.forEach(listener => listener());
+  }
+
+  return {
+    query: (sql, parameters) =>
+      runWithConnection(opened => opened.query(sql, parameters)),
+
+    async write(statements) {
+      const pending = statements.filter(
+        statement => statement.parameterRows.length > 0,
+      );
+      if (pending.length > 0) {
+        await runWithConnection(opened => opened.executeBatch(pending));
+        notifyListeners();
+      }
+    },
+
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close: () => mutex.runExclusive(closeConnection),
+
+    async deleteFiles() {
+      await mutex.runExclusive(async () => {
+        await closeConnection();
+        await driver.deleteDatabase();
+      });
+      notifyListeners();
+    },
+  };
+}

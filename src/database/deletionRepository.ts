@@ -1,0 +1,76 @@
+import type {Category} from '../domain/verdict';
+import type {Database} from './createDatabase';
+import {PENDING_WRITE_COLUMNS, type PendingWrite} from './readStateRepository';
+import {createStatement, IN_LIST, toJsonList} from './statements';
+import {buildSummaryStatements} from './threadSummaries';
+
+/** A fixed set of messages with the threads that hold them. */
+export interface MessageSelection {
+  messageIds: number[];
+  threadIds: string[];
+}
+
+export function listThreadContents(
+  database: Database,
+  threadIds: string[],
+): Promise<{id: number; incomingCategory: Category | null}[]> {
+  return database.query(
+    `SELECT id, iif(direction = 'in', displayed_category, NULL) AS incomingCategory
+     FROM messages WHERE delete_after IS NULL AND thread_id ${IN_LIST}`,
+    [toJsonList(threadIds)],
+  );
+}
+
+/**
+ * Hides the messages until they are deleted from the system store, which happens
+ * after `deleteAfter`; null restores them. A hidden row stops sync from importing it again.
+ */
+export function setDeletionTime(
+  database: Database,
+  {messageIds, threadIds}: MessageSelection,
+  deleteAfter: number | null,
+): Promise<void> {
+  return database.write([
+    createStatement(
+      `UPDATE messages SET delete_after = ? WHERE id ${IN_LIST}`,
+      [deleteAfter, toJsonList(messageIds)],
+    ),
+    ...buildSummaryStatements(threadIds),
+  ]);
+}
+
+export function listDueDeletions(
+  database: Database,
+  filter: {isMms: boolean; now: number; afterId: number; limit: number},
+): Promise<PendingWrite[]> {
+  return database.query<PendingWrite>(
+    `SELECT ${PENDING_WRITE_COLUMNS} FROM messages INDEXED BY pending_deletions
+     WHERE delete_after <= ? AND is_mms = ? AND system_id IS NOT NULL AND messages.id > ?
+     ORDER BY messages.id LIMIT ?`,
+    [filter.now, Number(filter.isMms), filter.afterId, filter.limit],
+  );
+}
+
+/** Removes the rows, and each emptied thread that holds no rule or draft, leaving no text in the files. */
+export async function purgeMessages(
+  database: Database,
+  {messageIds, threadIds}: MessageSelection,
+): Promise<void> {
+  if (messageIds.length === 0) {
+    return;
+  }
+  await database.write([
+    createStatement(`DELETE FROM messages WHERE id ${IN_LIST}`, [
+      toJsonList(messageIds),
+    ]),
+    ...buildSummaryStatements(threadIds),
+    createStatement(
+      `DELETE FROM threads WHERE id ${IN_LIST}
+         AND NOT (is_muted OR is_blocked OR is_trusted) AND draft = ''
+         AND NOT EXISTS (SELECT 1 FROM messages WHERE thread_id = threads.id)`,
+      [toJsonList(threadIds)],
+    ),
+  ]);
+  // secure_delete clears the main file only; the WAL keeps old pages until it is truncated.
+  await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}

@@ -1,0 +1,84 @@
+import type {Contact, ThreadSummary} from '../domain/thread';
+import type {Database} from './createDatabase';
+import {selectMessagePage} from './messageRepository';
+import {MESSAGE_COLUMNS} from './messageRows';
+import type {Cursor, Page} from './paging';
+import {
+  CONTACT_JOIN,
+  THREAD_COLUMNS,
+  toThreadSummary,
+  type ThreadSummaryRow,
+} from './threadRows';
+
+/** Folded terms that must all occur in a name, and the digits to find in a number, if any. */
+export interface SenderQuery {
+  terms: string[];
+  digits: string | null;
+}
+
+const MAX_SENDER_MATCHES = 20;
+
+// instr has no wildcard or escape character, so every term stays plain text.
+function buildTermsCondition(column: string, terms: string[]): string {
+  return terms.map(() => `instr(${column}, ?)`).join(' AND ');
+}
+
+export function searchMessages(
+  database: Database,
+  terms: string[],
+  cursor: Cursor | null,
+): Promise<Page<ThreadSummary>> {
+  return selectMessagePage(
+    database,
+    {
+      index: 'messages_by_time',
+      condition: buildTermsCondition('m.search_text', terms),
+      parameters: terms,
+    },
+    cursor,
+  );
+}
+
+/** Lists the most recent threads whose address, or whose member's contact name, matches. */
+export async function searchThreads(
+  database: Database,
+  {terms, digits}: SenderQuery,
+): Promise<ThreadSummary[]> {
+  const rows = await database.query<ThreadSummaryRow>(
+    `WITH named AS MATERIALIZED (
+       SELECT normalized_address FROM contacts WHERE ${buildTermsCondition('search_text', terms)}
+     ), matched AS (
+       SELECT s.thread_id, s.message_id FROM threads
+       CROSS JOIN thread_summaries s ON s.thread_id = threads.id AND s.tab = 'all'
+       WHERE (${buildTermsCondition('search_text', terms)}) OR instr(threads.id, ?)
+         OR threads.id IN named
+         OR (participants IS NOT NULL AND EXISTS (
+           SELECT 1 FROM json_each(participants) WHERE value IN named))
+       ORDER BY s.timestamp DESC LIMIT ${MAX_SENDER_MATCHES}
+     )
+     SELECT ${THREAD_COLUMNS}, ${MESSAGE_COLUMNS}
+     FROM matched
+     CROSS JOIN threads t ON t.id = matched.thread_id
+     CROSS JOIN messages m ON m.id = matched.message_id
+     ${CONTACT_JOIN}
+     ORDER BY m.timestamp DESC`,
+    [...terms, ...terms, digits],
+  );
+  return rows.map(toThreadSummary);
+}
+
+/** Without terms, lists the most recently texted contacts, then the rest by name. */
+export function searchContacts(
+  database: Database,
+  {terms, digits}: SenderQuery,
+): Promise<Contact[]> {
+  return database.query<Contact>(
+    `SELECT c.contact_id AS contactId, c.name, c.photo_uri AS photoUri,
+       c.normalized_address AS normalizedAddress
+     FROM contacts c LEFT JOIN threads t ON t.id = c.normalized_address
+     WHERE (${buildTermsCondition('c.search_text', terms) || 'TRUE'})
+       OR instr(c.normalized_address, ?)
+     ORDER BY t.newest_timestamp DESC, c.search_text LIMIT ${MAX_SENDER_MATCHES}`,
+    [...terms, digits],
+  );
+}

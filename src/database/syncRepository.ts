@@ -1,0 +1,186 @@
+import type {Direction, MessageStatus} from '../domain/message';
+import {foldText} from '../domain/text/foldText';
+import type {Verdict} from '../domain/verdict';
+import type {SqlValue} from '../native/adapters';
+import type {Database} from './createDatabase';
+import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
+import {createStatement, IN_LIST, toJsonList} from './statements';
+import {buildSummaryStatements} from './threadSummaries';
+
+/** The fields that the system store may change after a message is stored. */
+export interface StoreState {
+  systemId: number | null;
+  status: MessageStatus;
+  isDelivered: boolean;
+  isRead: boolean;
+  isDownloadPending: boolean;
+}
+
+/** A stored message without its text. The `is…` fields hold 0 or 1. */
+export interface LocalHeader {
+  id: number;
+  threadId: string;
+  systemId: number | null;
+  timestamp: number;
+  address: string;
+  direction: Direction;
+  status: MessageStatus;
+  isDelivered: number;
+  isRead: number;
+  isReadPending: number;
+  isDownloadPending: number;
+}
+
+export interface NewMessage {
+  state: StoreState;
+  verdict: Verdict;
+  rulesVersion: number;
+  threadId: string;
+  participants: string[];
+  isMms: boolean;
+  timestamp: number;
+  direction: Direction;
+  address: string;
+  normalizedAddress: string;
+  attachmentCount: number;
+  subscriptionId: number;
+  body: string;
+}
+
+export interface StateUpdate {
+  messageId: number;
+  state: StoreState;
+}
+
+/** Lists the rows with `minTimestamp <= timestamp < beforeTimestamp`, hidden ones included. */
+export function listLocalHeaders(
+  database: Database,
+  isMms: boolean,
+  minTimestamp: number,
+  beforeTimestamp: number,
+): Promise<LocalHeader[]> {
+  return database.query<LocalHeader>(
+    `SELECT id, thread_id AS threadId, system_id AS systemId, timestamp, address, direction,
+       status, is_delivered AS isDelivered, is_read AS isRead,
+       is_read_pending AS isReadPending, is_download_pending AS isDownloadPending
+     FROM messages WHERE timestamp >= ? AND timestamp < ? AND is_mms = ?`,
+    [minTimestamp, beforeTimestamp, Number(isMms)],
+  );
+}
+
+export async function readBodies(
+  database: Database,
+  messageIds: number[],
+): Promise<Map<number, string>> {
+  if (messageIds.length === 0) {
+    return new Map();
+  }
+  const rows = await database.query<{id: number; body_json: string}>(
+    `SELECT id, ${BODY_COLUMN} FROM messages m WHERE id ${IN_LIST}`,
+    [toJsonList(messageIds)],
+  );
+  return new Map(rows.map(row => [row.id, parseBody(row)]));
+}
+
+// Only a message at least as new as the thread's newest unarchives it, so imported history does not.
+const UPSERT_THREAD = `INSERT INTO threads (id, address, participants, search_text, newest_timestamp)
+  VALUES (?, ?, ?, ?, ?)
+  ON CONFLICT DO UPDATE SET address = excluded.address, search_text = excluded.search_text,
+    newest_timestamp = excluded.newest_timestamp, is_archived = 0
+  WHERE excluded.newest_timestamp >= newest_timestamp`;
+
+const INSERT_MESSAGE = `INSERT INTO messages (
+    system_id, status, is_delivered, is_read, is_download_pending,
+    thread_id, is_mms, timestamp, direction, address, normalized_address, attachment_count,
+    subscription_id, rules_version, category, risk_score, risk_details, otp_code,
+    otp_expiry_seconds, search_text, body, is_sender_trusted
+  ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?,
+    (SELECT is_trusted FROM threads WHERE id = ?))`;
+
+// A read state that the user changed wins until the system store has received it.
+const UPDATE_STATE = `UPDATE messages SET system_id = ?, status = ?, is_delivered = ?,
+    is_read = iif(is_read_pending, is_read, ?), is_download_pending = ?
+  WHERE id = ?`;
+
+function toStateValues(state: StoreState): SqlValue[] {
+  return [
+    state.systemId,
+    state.status,
+    Number(state.isDelivered),
+    Number(state.isRead),
+    Number(state.isDownloadPending),
+  ];
+}
+
+function toMessageValues(message: NewMessage): SqlValue[] {
+  const {verdict} = message;
+  return toStateValues(message.state).concat([
+    message.threadId,
+    Number(message.isMms),
+    message.timestamp,
+    message.direction,
+    message.address,
+    message.normalizedAddress,
+    message.attachmentCount,
+    message.subscriptionId,
+    message.rulesVersion,
+    verdict.category,
+    verdict.riskScore,
+    serializeRiskDetails(verdict),
+    verdict.otpCode,
+    verdict.otpExpirySeconds,
+    foldText(message.body),
+    message.body,
+    message.threadId,
+  ]);
+}
+
+function toThreadValues(message: NewMessage): SqlValue[] {
+  const isGroup = message.participants.length > 0;
+  return [
+    message.threadId,
+    message.address,
+    isGroup ? JSON.stringify(message.participants) : null,
+    foldText(`${message.threadId} ${message.address}`),
+    message.timestamp,
+  ];
+}
+
+/** Stores one batch in one transaction. `newMessages` must be oldest first. */
+export function saveBatch(
+  database: Database,
+  newMessages: NewMessage[],
+  updates: StateUpdate[],
+): Promise<void> {
+  const newestByThreadId = new Map(
+    newMessages.map(message => [message.threadId, message]),
+  );
+  return database.write([
+    {
+      sql: UPSERT_THREAD,
+      parameterRows: [...newestByThreadId.values()].map(toThreadValues),
+    },
+    {sql: INSERT_MESSAGE, parameterRows: newMessages.map(toMessageValues)},
+    {
+      sql: UPDATE_STATE,
+      parameterRows: updates.map(({messageId, state}) => [
+        ...toStateValues(state),
+        messageId,
+      ]),
+    },
+    ...buildSummaryStatements(newestByThreadId.keys()),
+  ]);
+}
+
+export async function isImportComplete(database: Database): Promise<boolean> {
+  const [row] = await database.query<{is_complete: number}>(
+    'SELECT is_complete FROM import_state',
+  );
+  return row?.is_complete === 1;
+}
+
+export function markImportComplete(database: Database): Promise<void> {
+  return database.write([
+    createStatement('UPDATE import_state SET is_complete = 1'),
+  ]);
+}

@@ -1,0 +1,110 @@
+import type {
+  InboxTab,
+  Thread,
+  ThreadFolder,
+  ThreadSummary,
+} from '../domain/thread';
+import type {Database} from './createDatabase';
+import {MESSAGE_COLUMNS} from './messageRows';
+import {
+  createPage,
+  getCursor,
+  NEWEST_CURSOR,
+  PAGE_SIZE,
+  type Cursor,
+  type Page,
+} from './paging';
+import {createStatement, IN_LIST, toJsonList} from './statements';
+import {
+  CONTACT_JOIN,
+  THREAD_COLUMNS,
+  toThread,
+  toThreadSummary,
+  type ThreadRow,
+  type ThreadSummaryRow,
+} from './threadRows';
+import {buildSummaryStatements} from './threadSummaries';
+
+export interface ThreadCursor extends Cursor {
+  isPinned: boolean;
+}
+
+export type TabCounts = Record<InboxTab, number>;
+
+const FLAG_COLUMNS = {
+  archived: 'is_archived',
+  isPinned: 'is_pinned',
+  isMuted: 'is_muted',
+  isBlocked: 'is_blocked',
+} as const;
+
+export type ThreadFlag = keyof typeof FLAG_COLUMNS;
+
+/** Lists pinned threads first, then newest first. */
+export async function listThreads(
+  database: Database,
+  folder: ThreadFolder,
+  tab: InboxTab,
+  cursor: ThreadCursor | null,
+): Promise<Page<ThreadSummary, ThreadCursor>> {
+  const {isPinned, timestamp, id} = cursor ?? {
+    ...NEWEST_CURSOR,
+    isPinned: true,
+  };
+  const rows = await database.query<ThreadSummaryRow>(
+    `SELECT ${THREAD_COLUMNS}, ${MESSAGE_COLUMNS}
+     FROM thread_summaries s
+     CROSS JOIN threads t ON t.id = s.thread_id
+     CROSS JOIN messages m ON m.id = s.message_id
+     ${CONTACT_JOIN}
+     WHERE s.folder = ? AND s.tab = ? AND (s.is_pinned, s.timestamp, s.message_id) < (?, ?, ?)
+     ORDER BY s.is_pinned DESC, s.timestamp DESC, s.message_id DESC
+     LIMIT ${PAGE_SIZE + 1}`,
+    [folder, tab, Number(isPinned), timestamp, id],
+  );
+  return createPage(rows.map(toThreadSummary), ({thread, message}) => ({
+    ...getCursor(message),
+    isPinned: thread.isPinned,
+  }));
+}
+
+export async function countThreads(
+  database: Database,
+  folder: ThreadFolder,
+): Promise<TabCounts> {
+  const rows = await database.query<{tab: InboxTab; thread_count: number}>(
+    'SELECT tab, thread_count FROM thread_counts WHERE folder = ?',
+    [folder],
+  );
+  const counts = {all: 0, otp: 0, suspicious: 0, review: 0, safe: 0};
+  for (const row of rows) {
+    counts[row.tab] = row.thread_count;
+  }
+  return counts;
+}
+
+export async function getThread(
+  database: Database,
+  threadId: string,
+): Promise<Thread | null> {
+  const [row] = await database.query<ThreadRow>(
+    `SELECT t.id AS thread_id, ${THREAD_COLUMNS} FROM threads t ${CONTACT_JOIN} WHERE t.id = ?`,
+    [threadId],
+  );
+  return row ? toThread(row) : null;
+}
+
+export function setThreadFlag(
+  database: Database,
+  threadIds: string[],
+  flag: ThreadFlag,
+  value: boolean,
+): Promise<void> {
+  return database.write([
+    createStatement(
+      `UPDATE threads SET ${FLAG_COLUMNS[flag]} = ? WHERE id ${IN_LIST}`,
+      [Number(value), toJsonList(threadIds)],
+    ),
+    ...buildSummaryStatements(threadIds),
+  ]);
+}

@@ -1,0 +1,18 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+// React Navigation requires a type alias here: an interface has no implicit index signature.
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Import: undefined;
+  Inbox: undefined;
+  Archived: undefined;
+  /** Opens at `messageId` when given, else at the newest message. */
+  Conversation: {threadId: string; messageId?: string};
+  MessageDetail: {messageId: string};
+  Compose: {recipient?: string; body?: string} | undefined;
+  OtpHub: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;

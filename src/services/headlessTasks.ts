@@ -1,0 +1,57 @@
+import {
+  TASK_NAMES,
+  type HeadlessTask,
+  type TaskData,
+  type TaskName,
+} from '../native/taskNames';
+import {i18n} from '../shared/i18n/i18n';
+import type {Services} from './createServices';
+
+function requireField(data: TaskData, field: keyof TaskData): string {
+  const value = data[field];
+  if (value === undefined) {
+    throw new Error(`Task data has no ${field}`);
+  }
+  return value;
+}
+
+/** Every task is idempotent and resolves even on failure: a rejected task would hold Android until its timeout. */
+export function createHeadlessTasks(
+  services: Services,
+): Record<TaskName, HeadlessTask> {
+  const {clipboard, deliveries, messages, settings, sync, threads} = services;
+
+  async function copyCode(data: TaskData): Promise<void> {
+    await settings.load();
+    const message = await messages.getMessage(requireField(data, 'messageId'));
+    if (!message?.otpCode) {
+      await services.showSystemToast(i18n.t('notifications.codeUnavailable'));
+      return;
+    }
+    const {isClearScheduled} = await clipboard.copyCode(message.otpCode);
+    await services.showSystemToast(
+      i18n.t(
+        isClearScheduled
+          ? 'notifications.codeCopiedWithClear'
+          : 'notifications.codeCopied',
+      ),
+    );
+  }
+
+  function createTask(name: TaskName, task: HeadlessTask): HeadlessTask {
+    return data => services.work.run(name, () => task(data));
+  }
+
+  const tasks: Record<TaskName, HeadlessTask> = {
+    [TASK_NAMES.processDeliveries]: deliveries.processDeliveries,
+    [TASK_NAMES.syncMessages]: sync.syncMessages,
+    [TASK_NAMES.copyCode]: copyCode,
+    [TASK_NAMES.markThreadRead]: data =>
+      threads.markRead([requireField(data, 'threadId')]),
+    [TASK_NAMES.clearClipboard]: clipboard.clearCopiedCode,
+  };
+  for (const name of Object.values(TASK_NAMES)) {
+    tasks[name] = createTask(name, tasks[name]);
+  }
+  return tasks;
+}

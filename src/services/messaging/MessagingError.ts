@@ -1,0 +1,10 @@
+export type MessagingErrorCode =
+  'roleRequired' | 'invalidRecipient' | 'emptyBody' | 'bodyTooLong';
+
+/** A request that was refused before anything was sent or deleted. */
+export class MessagingError extends Error {
+  constructor(readonly code: MessagingErrorCode) {
+    super(`Messaging request refused: ${code}`);
+    this.name = 'MessagingError';
+  }
+}

@@ -1,0 +1,75 @@
+import {
+  listThreadContents,
+  setDeletionTime,
+  type MessageSelection,
+} from '../../database/deletionRepository';
+import type {InboxTab} from '../../domain/thread';
+import {TASK_NAMES} from '../../native/taskNames';
+import type {NotificationService} from '../notifications/createNotificationService';
+import type {ServiceContext} from '../serviceContext';
+import type {StoreWriter} from '../sync/createStoreWriter';
+import {requireRole} from './requireRole';
+
+export type DeletionService = ReturnType<typeof createDeletionService>;
+
+export interface ThreadSelection extends MessageSelection {
+  /** Whether the threads also hold messages that the tab does not list. */
+  exceedsTab: boolean;
+}
+
+/** How long Undo is offered. */
+export const UNDO_DURATION_MS = 6_000;
+
+// The margin lets an Undo tapped at the last moment win.
+const DELETION_DELAY_MS = UNDO_DURATION_MS + 2_000;
+
+export function createDeletionService(
+  {clock, database, device, sms, storeMutex, work}: ServiceContext,
+  notifications: NotificationService,
+  storeWriter: StoreWriter,
+) {
+  return {
+    /** Fixes the messages to delete, so that one which arrives afterwards is spared. */
+    async selectThreads(
+      threadIds: string[],
+      tab: InboxTab,
+    ): Promise<ThreadSelection> {
+      const contents = await listThreadContents(database, threadIds);
+      return {
+        threadIds,
+        messageIds: contents.map(message => message.id),
+        exceedsTab:
+          tab !== 'all' &&
+          contents.some(
+            ({incomingCategory}) => (incomingCategory ?? 'safe') !== tab,
+          ),
+      };
+    },
+
+    /** Hides the messages now, and deletes them from the system store once Undo is no longer offered. */
+    async deleteMessages(selection: MessageSelection): Promise<void> {
+      await requireRole(device);
+      const deleteAfter = clock.now() + DELETION_DELAY_MS;
+      await setDeletionTime(database, selection, deleteAfter);
+      work.startAfter(
+        DELETION_DELAY_MS,
+        'flushWrites',
+        storeWriter.flushWrites,
+      );
+      // Timers stop in the background, so a task backs the timer up.
+      await work.run('scheduleDeletion', () =>
+        sms.scheduleTask({
+          taskName: TASK_NAMES.syncMessages,
+          delayMs: DELETION_DELAY_MS,
+          requiresNetwork: false,
+        }),
+      );
+      await work.run('cancelNotifications', () =>
+        notifications.cancelThreadNotifications(selection.threadIds),
+      );
+    },
+
+    undoDeletion: (selection: MessageSelection): Promise<void> =>
+      storeMutex.runExclusive(() => setDeletionTime(database, selection, null)),
+  };
+}

@@ -1,0 +1,58 @@
+import type {Cursor, Page} from '../../database/paging';
+import {
+  searchContacts,
+  searchMessages,
+  searchThreads,
+  type SenderQuery,
+} from '../../database/searchRepository';
+import {normalizeAddress} from '../../domain/address/normalizeAddress';
+import {getSearchTerms} from '../../domain/text/searchTerms';
+import type {ThreadSummary} from '../../domain/thread';
+import type {ServiceContext} from '../serviceContext';
+
+export type SearchService = ReturnType<typeof createSearchService>;
+
+const NUMBER_PUNCTUATION = /[()+./-]/g;
+
+export function createSearchService({database, device}: ServiceContext) {
+  /** A whole number is matched in its normalized form, and a fragment without its trunk prefix. */
+  function getSearchDigits(query: string, terms: string[]): string | null {
+    const digits = terms.join('').replace(NUMBER_PUNCTUATION, '');
+    if (!/^\d{3,}$/.test(digits)) {
+      return null;
+    }
+    const fragment = digits.replace(/^0{1,2}/, '');
+    const {regionCode} = device.store.getState();
+    const normalized = normalizeAddress(query, regionCode);
+    return normalized.endsWith(fragment) ? fragment : normalized;
+  }
+
+  function parseSenderQuery(query: string): SenderQuery {
+    const terms = getSearchTerms(query);
+    return {terms, digits: getSearchDigits(query, terms)};
+  }
+
+  return {
+    /** Finds threads by contact name, sender ID or number, archived ones included. */
+    async searchThreads(query: string): Promise<ThreadSummary[]> {
+      const senderQuery = parseSenderQuery(query);
+      return senderQuery.terms.length === 0
+        ? []
+        : searchThreads(database, senderQuery);
+    },
+
+    /** Finds the messages that contain every word of `query`, newest first. */
+    async searchMessages(
+      query: string,
+      cursor: Cursor | null,
+    ): Promise<Page<ThreadSummary>> {
+      const terms = getSearchTerms(query);
+      return terms.length === 0
+        ? {items: [], nextCursor: null}
+        : searchMessages(database, terms, cursor);
+    },
+
+    searchContacts: (query: string) =>
+      searchContacts(database, parseSenderQuery(query)),
+  };
+}

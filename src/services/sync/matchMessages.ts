@@ -1,0 +1,114 @@
+import type {LocalHeader} from '../../database/syncRepository';
+import type {Direction} from '../../domain/message';
+import type {
+  StoreContent,
+  StoreHeader,
+  StoreTable,
+} from '../../native/NativeTextwardSms';
+
+/** A message to ingest. `header.id` is meaningful only when `isStored`. */
+export interface SourceMessage {
+  header: StoreHeader;
+  content: StoreContent;
+  isStored: boolean;
+}
+
+export interface Match {
+  header: StoreHeader;
+  local: LocalHeader;
+}
+
+export function getDirection(header: StoreHeader): Direction {
+  return header.box === 'inbox' ? 'in' : 'out';
+}
+
+function isSameRow(table: StoreTable, header: StoreHeader, local: LocalHeader) {
+  return (
+    header.date === local.timestamp &&
+    getDirection(header) === local.direction &&
+    Number(header.isDownloadPending) === local.isDownloadPending &&
+    (table === 'mms' || (header.address ?? '') === local.address)
+  );
+}
+
+/**
+ * Pairs rows by id, without their text. A date on which any row of either side
+ * has no partner is unsettled: its ids may have been reused or renumbered, so
+ * all of its rows are left for `matchByContent`.
+ */
+export function matchById(
+  table: StoreTable,
+  headers: StoreHeader[],
+  localHeaders: LocalHeader[],
+) {
+  const localsBySystemId = new Map(
+    localHeaders.map(local => [local.systemId, local]),
+  );
+  const unmatchedLocals = new Set(localHeaders);
+  const unsettledDates = new Set<number>();
+  const matches: Match[] = [];
+  for (const header of headers) {
+    const local = localsBySystemId.get(header.id);
+    if (local && isSameRow(table, header, local)) {
+      matches.push({header, local});
+      unmatchedLocals.delete(local);
+    } else {
+      unsettledDates.add(header.date);
+    }
+  }
+  unmatchedLocals.forEach(local => unsettledDates.add(local.timestamp));
+  return {
+    matches: matches.filter(({header}) => !unsettledDates.has(header.date)),
+    unsettledHeaders: headers.filter(header => unsettledDates.has(header.date)),
+    unsettledLocals: localHeaders.filter(local =>
+      unsettledDates.has(local.timestamp),
+    ),
+  };
+}
+
+/** Pairs rows on date, direction, address and body. Identical messages keep their ids where they can. */
+export function matchByContent(
+  sources: SourceMessage[],
+  localHeaders: LocalHeader[],
+  localBodies: Map<number, string>,
+) {
+  const candidatesByKey = new Map<string, LocalHeader[]>();
+  for (const local of localHeaders) {
+    const {timestamp, direction, address} = local;
+    const body = localBodies.get(local.id);
+    const key = JSON.stringify([timestamp, direction, address, body]);
+    candidatesByKey.set(key, [...(candidatesByKey.get(key) ?? []), local]);
+  }
+  const matches: Match[] = [];
+
+  function claimCandidate(
+    {header, content}: SourceMessage,
+    requiresSameId: boolean,
+  ): boolean {
+    const candidates =
+      candidatesByKey.get(
+        JSON.stringify([
+          header.date,
+          getDirection(header),
+          content.address ?? '',
+          content.body ?? '',
+        ]),
+      ) ?? [];
+    const local = candidates.find(
+      candidate => !requiresSameId || candidate.systemId === header.id,
+    );
+    if (local) {
+      candidates.splice(candidates.indexOf(local), 1);
+      matches.push({header, local});
+    }
+    return local !== undefined;
+  }
+
+  const newSources =
+    localHeaders.length === 0
+      ? sources
+      : sources
+          .filter(source => !claimCandidate(source, true))
+          .filter(source => !claimCandidate(source, false));
+  return {matches, newSources, orphans: [...candidatesByKey.values()].flat()};
+}
