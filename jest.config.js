@@ -7,6 +7,7 @@ const untranspiledPackages = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@formatjs',
   '@gorhom',
   '@shopify/flash-list',
   'lucide-react-native',
