@@ -5,7 +5,6 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {open} from 'react-native-nitro-sqlite';
 import type {SqlConnection, SqlDriver, SqlValue} from '../adapters';
-import {toBatchCommands, toBindings} from './sqlBindings';
 
 export const DATABASE_NAME = 'textward.db';
 
@@ -17,6 +16,7 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise(resolve => resolve(operation()));
 }
 
+/** Text is written whole, but a text column is read only up to its first U+0000. */
 export function createDeviceSqlDriver(): SqlDriver {
   let isOpen = false;
 
@@ -26,12 +26,14 @@ export function createDeviceSqlDriver(): SqlDriver {
 
     return {
       async query<Row>(sql: string, parameters: SqlValue[] = []) {
-        const {rows} = await database.executeAsync(sql, toBindings(parameters));
+        const {rows} = await database.executeAsync(sql, parameters);
         return rows._array as Row[];
       },
       async executeBatch(statements) {
-        const commands = toBatchCommands(statements);
-        // nitro-sqlite rejects an empty batch.
+        // nitro-sqlite runs a statement without rows once, unbound, and rejects an empty batch.
+        const commands = statements
+          .filter(({parameterRows}) => parameterRows.length > 0)
+          .map(({sql, parameterRows}) => ({query: sql, params: parameterRows}));
         if (commands.length > 0) {
           await database.executeBatchAsync(commands);
         }
