@@ -189,7 +189,14 @@ export default defineConfig(
         'error',
         {considerDefaultExhaustiveForUnions: true},
       ],
+      // Services and adapters are closures that never read `this`.
+      '@typescript-eslint/unbound-method': 'off',
     },
+  },
+  {
+    files: ['dev/{fakes,testing}/**'],
+    // A fake is async so that a thrown error becomes a rejection, as it does natively.
+    rules: {'@typescript-eslint/require-await': 'off'},
   },
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],
