@@ -13,6 +13,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
+  /** Shown before `action`. */
+  secondaryAction?: Action;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function Banner({
   tone = 'primary',
   icon,
   action,
+  secondaryAction,
   style,
 }: BannerProps) {
   const {color, container} = useTheme().tones[tone];
@@ -36,14 +39,20 @@ export function Banner({
           {text}
         </AppText>
       </View>
-      {action && (
-        <Button
-          variant="text"
-          tone={tone}
-          label={action.label}
-          onPress={action.onPress}
-        />
-      )}
+      <View style={styles.actions}>
+        {[secondaryAction, action].map(
+          item =>
+            item && (
+              <Button
+                key={item.label}
+                variant="text"
+                tone={tone}
+                label={item.label}
+                onPress={item.onPress}
+              />
+            ),
+        )}
+      </View>
     </View>
   );
 }
@@ -70,4 +79,10 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
   },
   text: {flex: 1},
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
 });

@@ -13,6 +13,33 @@ export const common = {
   clearSearch: 'Clear search',
   errorTitle: 'Something went wrong',
   errorMessage: 'This couldn’t be loaded. Try again in a moment.',
+  actionFailed: 'That didn’t work. Try again in a moment.',
+  messagingError: {
+    roleRequired: 'Make Textward your SMS app to send or delete texts.',
+    invalidRecipient: 'That number can’t receive texts.',
+    emptyBody: 'Write a message first.',
+    bodyTooLong: 'That message is too long to send. Shorten it and try again.',
+  },
+  access: {
+    roleMissing: 'Textward isn’t your SMS app, so it can’t send or receive.',
+    becomeDefault: 'Become default',
+    smsPermissionMissing:
+      'Allow the SMS permission so Textward can read and send texts.',
+    openSettings: 'Open settings',
+    noTelephony: 'This device can’t send or receive texts.',
+  },
+  threads: {
+    archived_one: 'Conversation archived',
+    archived_other: '{{count}} conversations archived',
+    unarchived_one: 'Conversation moved to Inbox',
+    unarchived_other: '{{count}} conversations moved to Inbox',
+    deleted_one: 'Conversation deleted',
+    deleted_other: '{{count}} conversations deleted',
+    confirmDeleteTitle_one: 'Delete the whole conversation?',
+    confirmDeleteTitle_other: 'Delete {{count}} whole conversations?',
+    confirmDeleteMessage:
+      'All {{count, number}} messages will be deleted, including those that aren’t in this tab.',
+  },
   time: {
     today: 'Today',
     yesterday: 'Yesterday',
