@@ -1,0 +1,36 @@
+import type {InboxTab} from '../../src/domain/thread';
+import type {IncomingSms} from '../fakes/receiver';
+import type {TestApp} from './createTestApp';
+import {ADDRESSES, BODIES} from './factories';
+
+/** Delivers a text one second from now, by default a safe one from a friend, and waits for its effects. */
+export async function receiveText(
+  app: TestApp,
+  fields: Partial<IncomingSms> = {},
+): Promise<void> {
+  await app.advanceTime(1000);
+  await app.phone.receiveSms({
+    address: ADDRESSES.friend,
+    body: BODIES.safe,
+    ...fields,
+  });
+  await app.waitUntilIdle();
+}
+
+/** Sends the app to the background and back, which starts a sync, and waits for it. */
+export async function resumeApp(app: TestApp): Promise<void> {
+  app.phone.setForeground(false);
+  app.phone.setForeground(true);
+  await app.waitUntilIdle();
+}
+
+/** Deletes a thread as a swipe does and returns the selection that Undo takes. */
+export async function deleteThread(
+  app: TestApp,
+  threadId = ADDRESSES.friend,
+  tab: InboxTab = 'all',
+) {
+  const selection = await app.services.deletion.selectThreads([threadId], tab);
+  await app.services.deletion.deleteMessages(selection);
+  return selection;
+}
