@@ -1,0 +1,19 @@
+interface Props {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function Switch({label, isOn, onChange}: Props) {
+  return (
+    <label className="switch">
+      {label}
+      <input
+        type="checkbox"
+        role="switch"
+        checked={isOn}
+        onChange={event => onChange(event.target.checked)}
+      />
+    </label>
+  );
+}
