@@ -1,31 +1,17 @@
-import {describeSide} from './candidateContext';
+import {describeSide} from './describeSide';
 import {findCandidates, type Candidate} from './findCandidates';
-import {findKeywords, type Keywords} from './findKeywords';
+import {findKeywords} from './findKeywords';
+import {collectEvidence} from './messageEvidence';
 import {normalizeMessage} from './normalizeMessage';
-import {scoreCandidate, type MessageEvidence} from './scoreCandidate';
-import {
-  appendTokens,
-  createToken,
-  resolveAmbiguousCopulas,
-  type Token,
-} from './tokenize';
+import {resolveAmbiguousCopulas} from './resolveAmbiguousCopulas';
+import {scoreCandidate} from './scoreCandidate';
+import {appendTokens, createToken, type Token} from './tokenize';
 
 /** The last line of a WebOTP message: "@example.com #482913". */
 const ORIGIN_BOUND_CODE =
-  /(?:^|\s)@[\w-]+\.[\w.-]+ #([A-Za-z\d]{4,8})(?:\s+[@%]\S+)?\s*$/;
+  /(?:^|\s)@[\w-]+\.[\w.-]+ #(\d{4,8}|[A-Za-z\d]{6,8})(?:\s+[@%]\S+)?\s*$/;
 /** The part of a link that can hold a number or a keyword. */
 const LINK_TAIL = /(?::\/\/|\.[a-z]{2,12}\/)[!-~]*/g;
-
-function collectEvidence(tokens: Token[], keywords: Keywords): MessageEvidence {
-  const keywordKinds = new Set(keywords.values());
-  return {
-    hasOtpKeyword: keywordKinds.has('otp'),
-    hasCodeKeyword: keywordKinds.has('code'),
-    hasAuthentication: tokens.some(({roles}) => roles.authentication),
-    hasSecrecy: tokens.some(({roles}) => roles.secrecy),
-    hasNonOtpContext: tokens.some(({roles}) => roles.nonOtpContext),
-  };
-}
 
 function selectCode(text: string, candidates: Candidate[]): string | null {
   const tokens: Token[] = [];
@@ -34,13 +20,18 @@ function selectCode(text: string, candidates: Candidate[]): string | null {
   for (const candidate of candidates) {
     appendTokens(tokens, text.slice(offset, candidate.start));
     candidatesByTokenIndex.set(tokens.length, candidate);
-    tokens.push(createToken('candidate', candidate.code));
+    // An alphanumeric candidate may be a brand inside another code's phrase.
+    const kind = candidate.shape === 'digits' ? 'candidate' : 'word';
+    tokens.push(createToken(kind, candidate.code));
     offset = candidate.end;
   }
   appendTokens(tokens, text.slice(offset));
 
   const keywords = findKeywords(tokens);
-  if (keywords.size === 0 && !tokens.some(({roles}) => roles.authentication)) {
+  if (
+    keywords.size === 0 &&
+    !tokens.some(({roles}) => roles.authentication || roles.inputVerb)
+  ) {
     return null;
   }
   resolveAmbiguousCopulas(tokens);
@@ -51,6 +42,7 @@ function selectCode(text: string, candidates: Candidate[]): string | null {
   candidatesByTokenIndex.forEach((candidate, index) => {
     const score = scoreCandidate({
       candidate,
+      tokenIndex: index,
       before: describeSide(tokens, keywords, index, -1),
       after: describeSide(tokens, keywords, index, 1),
       evidence,

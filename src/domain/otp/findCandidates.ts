@@ -1,4 +1,4 @@
-import {findTerm} from './lexicon';
+import {findTerm, type Roles} from './lexicon';
 
 /** A code-shaped part of the text, from `start` up to but excluding `end`. */
 export interface Candidate {
@@ -22,10 +22,22 @@ const MIN_PHONE_DIGIT_COUNT = 9;
 const DIGIT_CODE = /^\d{4,8}$/;
 const ALPHANUMERIC_CODE = /^[A-Za-z\d]{6,8}$/;
 const DIGITS_IN_WORD = /^([A-Za-z]*)(\d{4,8})([A-Za-z]*)$/;
-const MASKED_NUMBER = /^\d*[Xx]{2,}\d+$/;
-const LETTER_CODE = /(?::|：| is) ?([A-Z]{6,8})(?=[.,\n]|\s*$| \()/;
+const CAPITALIZED_WORD = /^(?:[A-Z][a-z]{2,}|Do|It|If)$/;
+const MASKED_NUMBER = /^\d*[Xx]{2,}\d*$/;
+/** "WKZRTB" or "X7K-9QP" as the last word of a clause that assigns it. */
+const UPPERCASE_CODE =
+  /[:：s](?<=[:：]| is) ?([A-Z]{6,8}|(?![\d-]{7})[A-Z\d]{3}-[A-Z\d]{3})(?=[.,\n]| ?$| \()/;
+const STATUS_WORD = /^[A-Z]*(?:ED|ING|VALID)$/;
 const BRAND_PREFIX = /(?:^|[^A-Za-z\d-])([A-Z]{1,4})-$/;
-const MAX_BRAND_PREFIX_LENGTH = 6;
+/** The symbols around a masked card, USSD code, phone number, path or address. */
+const EMBEDDING_START = /(?:[*+@_/•]|\.\.|[*•] )$/;
+const EMBEDDING_END = /^(?:[*#%_+]|[@/]\S)/;
+/** The asterisks of "*4821*". */
+const EMPHASIS_START = /(?:^|[^*\d])\*$/;
+const EMPHASIS_END = /^\*[^*\d]?$/;
+/** "is #4821" gives a value, whereas "order #4821" names an order. */
+const ASSIGNED_NUMBER_SIGN = /(?:is|code|otp|:) ?#$/i;
+const MAX_LOOKBEHIND_LENGTH = 6;
 
 function isAsciiLetter(character: string): boolean {
   return (
@@ -34,18 +46,29 @@ function isAsciiLetter(character: string): boolean {
   );
 }
 
-function getRoles(word: string) {
+/** The start of the ASCII letters that end at `end`. */
+function findWordStart(text: string, end: number): number {
+  let start = end;
+  while (isAsciiLetter(text.charAt(start - 1))) {
+    start--;
+  }
+  return start;
+}
+
+function getRoles(word: string): Roles {
   return findTerm(word.toLowerCase())?.roles ?? {};
 }
 
 /** Whether the adjacent symbols make the range part of a longer expression. */
 function isEmbedded(text: string, start: number, end: number): boolean {
-  const before = text.slice(Math.max(0, start - 2), start);
+  const before = text.slice(Math.max(0, start - MAX_LOOKBEHIND_LENGTH), start);
   const after = text.slice(end, end + 2);
-  const isEmphasized = /^[^*\d]?\*$/.test(before) && /^\*[^*\d]?$/.test(after);
+  if (before.endsWith('#')) {
+    return !ASSIGNED_NUMBER_SIGN.test(before);
+  }
+  const isEmphasized = EMPHASIS_START.test(before) && EMPHASIS_END.test(after);
   return (
-    !isEmphasized &&
-    (/[*+@_/•]$|\.\.$|[*•] $/.test(before) || /^(?:[*#%_/+]|@\w)/.test(after))
+    !isEmphasized && (EMBEDDING_START.test(before) || EMBEDDING_END.test(after))
   );
 }
 
@@ -54,10 +77,7 @@ function getBrandPrefixLength(text: string, start: number): number {
   if (text.charAt(start - 1) !== '-') {
     return 0;
   }
-  const before = text.slice(
-    Math.max(0, start - MAX_BRAND_PREFIX_LENGTH),
-    start,
-  );
+  const before = text.slice(Math.max(0, start - MAX_LOOKBEHIND_LENGTH), start);
   const prefix = BRAND_PREFIX.exec(before)?.[1];
   if (!prefix || (prefix.length > 1 && findTerm(prefix.toLowerCase()))) {
     return 0;
@@ -94,7 +114,7 @@ function parseMixedWord(
     }
     const isMissingSpace = prefix
       ? prefixRoles.otpNoun || prefixRoles.codeNoun || prefix === 'is'
-      : suffix === 'is' || /^[A-Z][a-z]{2,}$|^Do$/.test(suffix);
+      : suffix === 'is' || CAPITALIZED_WORD.test(suffix);
     if (isMissingSpace) {
       const digitStart = start + prefix.length;
       return createDigitCandidate(text, digitStart, digitStart + digits.length);
@@ -127,15 +147,19 @@ function findSpacedNumberEnd(text: string, start: number): number | null {
     : null;
 }
 
-function findLetterCandidate(text: string): Candidate | null {
-  const match = LETTER_CODE.exec(text);
-  const code = match?.[1];
-  // A word such as "EXPIRED" or "INVALID" is a status, not a code.
-  if (!code || /(?:ED|ING|VALID)$/.test(code) || findTerm(code.toLowerCase())) {
+function findUppercaseCandidate(text: string): Candidate | null {
+  const match = UPPERCASE_CODE.exec(text);
+  const word = match?.[1];
+  if (!word || STATUS_WORD.test(word) || findTerm(word.toLowerCase())) {
     return null;
   }
   const end = match.index + match[0].length;
-  return {code, shape: 'letters', start: end - code.length, end};
+  return {
+    code: word.replace('-', ''),
+    shape: /\d/.test(word) ? 'alphanumeric' : 'letters',
+    start: end - word.length,
+    end,
+  };
 }
 
 /** The candidates of `text`, whose digits must be ASCII, in text order. */
@@ -143,10 +167,7 @@ export function findCandidates(text: string): Candidate[] {
   const candidates: Candidate[] = [];
   NUMERIC_RUN.lastIndex = 0;
   for (let run = NUMERIC_RUN.exec(text); run; run = NUMERIC_RUN.exec(text)) {
-    let start = run.index;
-    while (isAsciiLetter(text.charAt(start - 1))) {
-      start--;
-    }
+    const start = findWordStart(text, run.index);
     const end = findSpacedNumberEnd(text, start) ?? NUMERIC_RUN.lastIndex;
     NUMERIC_RUN.lastIndex = end;
     const candidate = parseRun(text, start, end);
@@ -154,9 +175,9 @@ export function findCandidates(text: string): Candidate[] {
       candidates.push(candidate);
     }
   }
-  const letterCandidate = findLetterCandidate(text);
-  if (letterCandidate) {
-    candidates.push(letterCandidate);
+  const uppercaseCandidate = findUppercaseCandidate(text);
+  if (uppercaseCandidate) {
+    candidates.push(uppercaseCandidate);
     candidates.sort((first, second) => first.start - second.start);
   }
   return candidates;

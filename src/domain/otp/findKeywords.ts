@@ -44,10 +44,7 @@ export function findKeywords(tokens: Token[]): Keywords {
     const unqualifiedKind = roles.codeNoun ? 'code' : 'password';
     const kind = roles.otpNoun
       ? 'otp'
-      : ((keywords.get(index - 1) === 'nonOtp' ? 'nonOtp' : undefined) ??
-        leadingKind ??
-        trailingKind ??
-        unqualifiedKind);
+      : (leadingKind ?? trailingKind ?? unqualifiedKind);
     const lastIndex = trailingKind === kind ? nextWordIndex : index;
     for (let memberIndex = index; memberIndex <= lastIndex; memberIndex++) {
       keywords.set(memberIndex, kind);

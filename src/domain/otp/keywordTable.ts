@@ -19,7 +19,7 @@ export interface KeywordTable {
   authentication?: string;
   /** Makes an adjacent code noun another kind of code: "postal", "error". */
   nonOtpQualifier?: string;
-  /** Counts against an unqualified code noun anywhere in the text: "discount". */
+  /** Counts against unqualified code nouns from its sentence on: "discount". */
   nonOtpContext?: string;
   /** Marks the following number as something else: "card", "ref", "call". */
   label?: string;
@@ -33,6 +33,8 @@ export interface KeywordTable {
   ambiguousCopula?: string;
   /** Articles and possessives, skipped between a keyword and its code. */
   filler?: string;
+  /** Points at a code in the same message: "this". */
+  demonstrative?: string;
   /** Makes the following number an object, such as a recipient: "to", "at". */
   preposition?: string;
   /** Tells the reader to type or give a code: "enter". */

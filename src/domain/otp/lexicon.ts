@@ -26,12 +26,19 @@ interface Lexicon {
   unspacedTerms: Map<string, Term[]>;
 }
 
-export const PREFIX_KEY_LENGTH = 4;
+const PREFIX_KEY_LENGTH = 4;
 export const SUFFIX_KEY_LENGTH = 3;
 /** Thai, Hangul, kana and Han, as the ranges of a character class. */
 export const UNSPACED_SCRIPTS =
-  '\\u0e00-\\u0e7f\\u1100-\\u11ff\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7af';
-export const UNSPACED_START = new RegExp(`^[${UNSPACED_SCRIPTS}]`);
+  '\\u0e00-\\u0e7f\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7af';
+
+/**
+ * Whether the folded `word` is in one of `UNSPACED_SCRIPTS`. The letters of the
+ * other supported scripts all sort before Thai.
+ */
+export function isUnspaced(word: string): boolean {
+  return word >= '\u0e00';
+}
 
 function collectTerms(): Map<string, Term> {
   const terms = new Map<string, Term>();
@@ -73,7 +80,7 @@ function addTerm(lexicon: Lexicon, term: Term) {
   } else if (text.startsWith('*')) {
     const key = text.slice(-SUFFIX_KEY_LENGTH);
     addToBucket(lexicon.suffixTerms, key, {...term, text: text.slice(1)});
-  } else if (UNSPACED_START.test(text)) {
+  } else if (isUnspaced(text)) {
     addToBucket(lexicon.unspacedTerms, text.charAt(0), term);
   } else {
     lexicon.exactTerms.set(text, term);
@@ -82,6 +89,12 @@ function addTerm(lexicon: Lexicon, term: Term) {
       lexicon.phraseLengths.set(firstWord, otherWords.length + 1);
     }
   }
+}
+
+function findPrefixTerm(lexicon: Lexicon, word: string): Term | undefined {
+  return lexicon.prefixTerms
+    .get(word.slice(0, PREFIX_KEY_LENGTH))
+    ?.find(term => word.startsWith(term.text));
 }
 
 function buildLexicon(): Lexicon {
@@ -93,6 +106,12 @@ function buildLexicon(): Lexicon {
     unspacedTerms: new Map(),
   };
   collectTerms().forEach(term => addTerm(lexicon, term));
+  // An exact match is found first, so it also needs the roles of its prefix.
+  lexicon.exactTerms.forEach(term => {
+    if (!term.text.includes(' ')) {
+      Object.assign(term.roles, findPrefixTerm(lexicon, term.text)?.roles);
+    }
+  });
   return lexicon;
 }
 
@@ -106,11 +125,6 @@ export function getLexicon(): Lexicon {
 
 /** The term that matches the folded `word` exactly or by prefix. */
 export function findTerm(word: string): Term | undefined {
-  const {exactTerms, prefixTerms} = getLexicon();
-  return (
-    exactTerms.get(word) ??
-    prefixTerms
-      .get(word.slice(0, PREFIX_KEY_LENGTH))
-      ?.find(term => word.startsWith(term.text))
-  );
+  const lexicon = getLexicon();
+  return lexicon.exactTerms.get(word) ?? findPrefixTerm(lexicon, word);
 }

@@ -1,11 +1,10 @@
 import {foldText} from '../text/foldText';
-import {ENGLISH} from './languages/english';
 import {
   findTerm,
   getLexicon,
+  isUnspaced,
   SUFFIX_KEY_LENGTH,
   UNSPACED_SCRIPTS,
-  UNSPACED_START,
   type Roles,
   type Term,
 } from './lexicon';
@@ -40,20 +39,23 @@ function createSymbolTokens(
   kind: TokenKind,
   roles = NO_ROLES,
 ): [string, Token][] {
-  return [...symbols].map(text => [text, {kind, text, roles, term: undefined}]);
+  return Array.from(symbols, text => [
+    text,
+    {kind, text, roles, term: undefined},
+  ]);
 }
 
+/** Folding has already turned full-width symbols into these. */
 const SYMBOL_TOKENS = new Map([
-  ...createSymbolTokens('.!?;|。！？；।۔؟', 'sentenceEnd'),
+  ...createSymbolTokens('.!?;|。।۔؟', 'sentenceEnd'),
   ...createSymbolTokens('\n', 'lineBreak'),
-  ...createSymbolTokens(',，、،', 'comma'),
-  ...createSymbolTokens(':：=', 'colon'),
+  ...createSymbolTokens(',、،', 'comma'),
+  ...createSymbolTokens(':=', 'colon'),
   ...createSymbolTokens('-–—', 'dash'),
-  ...createSymbolTokens('([<（【「『［', 'openingBracket'),
-  ...createSymbolTokens(')]>）】」』］', 'closingBracket'),
-  ...createSymbolTokens('$€£¥₹₽₩₱₺₫₦฿￥', 'word', {currency: true}),
-  ...createSymbolTokens('%％٪', 'word', {unit: true, nonOtpContext: true}),
-  ...createSymbolTokens('№', 'word', {label: true}),
+  ...createSymbolTokens('([<【「『', 'openingBracket'),
+  ...createSymbolTokens(')]>】」』', 'closingBracket'),
+  ...createSymbolTokens('$€£¥₹₽₩₱₺₫₦฿', 'word', {currency: true}),
+  ...createSymbolTokens('%٪', 'word', {unit: true, nonOtpContext: true}),
 ]);
 
 /** Latin, Greek, Cyrillic, Hebrew, Arabic and Indic letters and marks. */
@@ -62,17 +64,18 @@ const LETTER =
 const SYMBOLS = [...SYMBOL_TOKENS.keys()].join('').replace(/[\]-]/g, '\\$&');
 const LEXEME = new RegExp(
   [
-    `${LETTER}+`,
-    '2fa',
-    '\\d+(?:[.,:/-]\\d+)*',
-    // A hyphen inside a word and a period inside a host name are not punctuation.
-    `-(?!${LETTER})|-(?<!${LETTER}-)`,
-    '\\.(?!(?:com|net|org|in|co|io)\\b(?<!\\.in(?= (?:case|order))))',
-    `[${SYMBOLS.replace('.', '').replace('\\-', '')}]`,
+    // A host name is one word, so its periods do not end the sentence.
+    `(?:www\\.)?${LETTER}+(?:\\.(?:com|net|org|in|co|io)\\b)*`,
+    '2fa|\\d+(?:[.,:/-]\\d+)*',
+    // A hyphen between two letters only separates words.
+    `[${SYMBOLS}](?<!${LETTER}-(?=${LETTER}))`,
     `[${UNSPACED_SCRIPTS}][${UNSPACED_SCRIPTS} ]*`,
   ].join('|'),
   'g',
 );
+
+/** Of the lexemes that are not symbols, only numbers sort before it. */
+const FIRST_LETTER = 'a';
 
 /** Appends the terms of `run`, and one word for each gap between them. */
 function appendUnspacedRun(tokens: Token[], run: string) {
@@ -114,9 +117,12 @@ function appendWord(tokens: Token[], word: string) {
 }
 
 /** The longest phrase that starts at `lexemes[index]`. */
-function findPhrase(lexemes: string[], index: number): Term | undefined {
-  const {exactTerms, phraseLengths} = getLexicon();
-  const maxLength = phraseLengths.get(lexemes[index] ?? '') ?? 0;
+function findPhrase(
+  lexemes: string[],
+  index: number,
+  maxLength: number,
+): Term | undefined {
+  const {exactTerms} = getLexicon();
   for (let length = maxLength; length > 1; length--) {
     const term = exactTerms.get(lexemes.slice(index, index + length).join(' '));
     if (term) {
@@ -128,6 +134,7 @@ function findPhrase(lexemes: string[], index: number): Term | undefined {
 
 /** Appends the words, numbers and punctuation of `text` to `tokens`. */
 export function appendTokens(tokens: Token[], text: string) {
+  const {phraseLengths} = getLexicon();
   const lexemes = foldText(text).match(LEXEME) ?? [];
   for (let index = 0; index < lexemes.length; index++) {
     const lexeme = lexemes[index] ?? '';
@@ -136,42 +143,19 @@ export function appendTokens(tokens: Token[], text: string) {
       if (lexeme !== '.' || !tokens[tokens.length - 1]?.roles.abbreviation) {
         tokens.push(symbolToken);
       }
-    } else if (lexeme < 'a' && lexeme !== '2fa') {
+    } else if (lexeme < FIRST_LETTER && lexeme !== '2fa') {
       tokens.push(createToken('number', lexeme));
-    } else if (lexeme >= '\u0e00' && UNSPACED_START.test(lexeme)) {
+    } else if (isUnspaced(lexeme)) {
       appendUnspacedRun(tokens, lexeme.replaceAll(' ', ''));
     } else {
-      const phrase = findPhrase(lexemes, index);
+      const maxLength = phraseLengths.get(lexeme);
+      const phrase = maxLength && findPhrase(lexemes, index, maxLength);
       if (phrase) {
         tokens.push(createToken('word', phrase.text, phrase));
         index += phrase.text.split(' ').length - 1;
       } else {
         appendWord(tokens, lexeme);
       }
-    }
-  }
-}
-
-/**
- * Gives each `ambiguousCopula` the `copula` role when the text has a code
- * keyword of the same language.
- */
-export function resolveAmbiguousCopulas(tokens: Token[]) {
-  const detectedTables = new Set(
-    tokens.flatMap(({term, roles}) =>
-      term &&
-      (roles.otpNoun ||
-        roles.codeNoun ||
-        roles.passwordNoun ||
-        roles.authentication) &&
-      !term.tables.includes(ENGLISH)
-        ? term.tables
-        : [],
-    ),
-  );
-  for (const token of tokens) {
-    if (token.term?.copulaTables.some(table => detectedTables.has(table))) {
-      token.roles = {copula: true};
     }
   }
 }

@@ -1,7 +1,8 @@
 import type {KeywordTable} from '../keywordTable';
 
 export const BENGALI: KeywordTable = {
-  otpNoun: 'ওটিপি, ওয়ান টাইম',
+  otpNoun: 'ওটিপি',
+  otpQualifier: 'ওয়ান টাইম',
   codeNoun: 'কোড, কোডটি',
   passwordNoun: 'পিন, পাসওয়ার্ড',
   authentication: 'যাচাই*, ভেরিফিকেশন, লগইন',

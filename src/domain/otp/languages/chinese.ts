@@ -26,4 +26,5 @@ export const CHINESE: KeywordTable = {
   minute: '分钟, 分鐘, 分',
   hour: '小时, 小時',
   day: '天',
+  preposition: '至, 到',
 };

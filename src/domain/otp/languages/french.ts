@@ -15,6 +15,7 @@ export const FRENCH: KeywordTable = {
     appelez`,
   copula: 'est, comme',
   filler: 'le, votre, ton, ce, d, l, à, suivant',
+  demonstrative: 'ce, suivant',
   preposition: 'au, pour, sur, avec',
   inputVerb: 'saisissez, saisir, entrez, tapez, utilisez',
   secrecy: 'jamais, personne, partagez, communiquez',

@@ -1,10 +1,10 @@
 import type {KeywordTable} from '../keywordTable';
 
 export const HINDI: KeywordTable = {
-  otpNoun: 'ओटीपी, ओ टी पी, वन टाइम, पासकोड',
+  otpNoun: 'ओटीपी, ओ टी पी, पासकोड',
   codeNoun: 'कोड',
   passwordNoun: 'पासवर्ड, पिन',
-  otpQualifier: 'सुरक्षा, डिलीवरी',
+  otpQualifier: 'वन टाइम, सुरक्षा, डिलीवरी',
   authentication: `सत्यापन, सत्यापित, वेरिफिकेशन, लॉगिन, लॉग इन, पुष्टि,
     satyapan`,
   nonOtpQualifier: 'पिन कोड, पिनकोड, कूपन, प्रोमो, बुकिंग',

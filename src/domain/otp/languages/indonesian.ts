@@ -12,6 +12,7 @@ export const INDONESIAN: KeywordTable = {
   currency: 'rp',
   copula: 'adalah, yaitu',
   filler: 'anda, kamu, ini',
+  demonstrative: 'ini',
   preposition: 'ke, untuk, dari',
   inputVerb: 'masukkan, gunakan',
   secrecy: 'jangan, siapapun, siapa pun',

@@ -13,6 +13,7 @@ export const ITALIAN: KeywordTable = {
   copula: 'come',
   ambiguousCopula: 'è',
   filler: 'il, tuo, suo, di, questo',
+  demonstrative: 'questo',
   preposition: 'per',
   inputVerb: 'inserisci, inserire, utilizza, comunica',
   secrecy: 'nessuno, condivid*',

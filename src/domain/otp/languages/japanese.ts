@@ -1,11 +1,11 @@
 import type {KeywordTable} from '../keywordTable';
 
 export const JAPANESE: KeywordTable = {
-  otpNoun:
-    '認証番号, 確認番号, 認証キー, パスコード, ワンタイム, 確認用番号, 認証用番号',
+  otpNoun: '認証番号, 確認番号, 認証キー, パスコード, 確認用番号, 認証用番号',
   codeNoun: 'コード',
   passwordNoun: 'パスワード, 暗証番号',
-  otpQualifier: 'セキュリティ, セキュリティー, 確認, 確認用, 検証, 仮',
+  otpQualifier:
+    'ワンタイム, セキュリティ, セキュリティー, 確認, 確認用, 検証, 仮',
   authentication: '認証, 認証用, ログイン, 本人確認, 登録',
   nonOtpQualifier:
     'エラー, クーポン, 追跡, 予約, 招待, 紹介, プロモーション, キャンペーン, バー, 商品',

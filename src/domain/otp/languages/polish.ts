@@ -2,13 +2,13 @@ import type {KeywordTable} from '../keywordTable';
 
 export const POLISH: KeywordTable = {
   codeNoun: 'kod, kodu, kodem',
-  passwordNoun: 'hasło, haslo',
+  passwordNoun: 'hasło',
   otpQualifier: 'jednorazow*, bezpieczeństwa, dostępu, odbioru',
   authentication: 'weryfik*, autoryz*, logowani*, potwierdz*, aktywac*',
-  nonOtpQualifier: 'rabatowy, promocyjny, pocztowy, błędu, bledu, rezerwacji',
+  nonOtpQualifier: 'rabatowy, promocyjny, pocztowy, błędu, rezerwacji',
   nonOtpContext: 'rabat*, promocj*, zniżk*',
   label: 'karty, rach, rachunek, kwota, zamówienie',
-  currency: 'zł, zl',
+  currency: 'zł',
   ambiguousCopula: 'to',
   filler: 'twój, twoje',
   inputVerb: 'wpisz, podaj, użyj, wprowadź',

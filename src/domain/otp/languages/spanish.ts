@@ -18,6 +18,7 @@ export const SPANISH: KeywordTable = {
   unit: 'puntos',
   copula: 'es, como',
   filler: 'el, la, tu, su, de, este, siguiente',
+  demonstrative: 'este, siguiente',
   preposition: 'al, en, para, por, con',
   inputVerb: `usa, utiliza, utilice, introduce, introduzca, ingresa, ingrese,
     escribe`,

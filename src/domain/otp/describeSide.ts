@@ -26,6 +26,8 @@ export interface Side {
 const MAX_CONNECTOR_COUNT = 8;
 const MAX_GAP_LENGTH = 36;
 
+const NON_BOUNDARY_KINDS = new Set(['word', 'number', 'candidate', 'colon']);
+
 function isConnector({kind, roles}: Token): boolean {
   return kind === 'word'
     ? Boolean(roles.copula || roles.filler)
@@ -42,7 +44,7 @@ function findKeyword(
   for (let index = startIndex; gap.length <= MAX_GAP_LENGTH; index += step) {
     const token = tokens[index];
     const kind = keywords.get(index);
-    // The keyword of another value, as in "OTP (ref code AB12) is 4821".
+    // Skips the keyword of another value, as in "OTP (ref code AB12) is 4821".
     if (kind && (kind !== 'nonOtp' || gap.length === 0)) {
       return {kind, gap};
     }
@@ -88,11 +90,7 @@ export function describeSide(
     hasCopula: connectors.some(({roles}) => roles.copula),
     hasSeparator,
     hasBracket: adjacentKind.endsWith('Bracket'),
-    isBoundary:
-      adjacentKind !== 'word' &&
-      adjacentKind !== 'number' &&
-      adjacentKind !== 'candidate' &&
-      adjacentKind !== 'colon',
+    isBoundary: !NON_BOUNDARY_KINDS.has(adjacentKind),
     neighborRoles: neighbor && !isDetached ? neighbor.roles : {},
     keyword: findKeyword(tokens, keywords, index, step),
   };
