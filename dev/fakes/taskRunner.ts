@@ -6,7 +6,7 @@ import type {FakeContext} from './context';
 export type TaskTable = Partial<Record<string, HeadlessTask>>;
 export type TaskRunner = ReturnType<typeof createTaskRunner>;
 
-export const TASK_TIMEOUT_MS = 7000;
+const TASK_TIMEOUT_MS = 7000;
 
 /** Runs headless tasks as Kotlin does: a rejection or a timeout never reaches the caller. */
 export function createTaskRunner({clock}: FakeContext, logger: Logger) {

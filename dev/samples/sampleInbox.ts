@@ -108,7 +108,7 @@ const MESSAGES_BY_ADDRESS: Record<string, SampleMessage[]> = {
   '0RLAVNBANK': [
     [
       5 * DAY,
-      'Urgent: your card has been blocked. Verify your details within 24 hours at tinyurl.com/orlavn-card',
+      'Urgent: your card has been blocked. Pay the $2 fee now to unlock it at tinyurl.com/orlavn-card',
     ],
   ],
   '+17185550109': [

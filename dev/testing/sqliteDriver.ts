@@ -31,13 +31,27 @@ function convertParameter(value: unknown): string | number | bigint | null {
   );
 }
 
+/** nitro-sqlite reads a text result as a C string, so it ends at the first NUL. */
+function truncateTextColumns(
+  row: Record<string, unknown>,
+): Record<string, unknown> {
+  for (const column in row) {
+    const value = row[column];
+    if (typeof value === 'string' && value.includes('\0')) {
+      row[column] = value.slice(0, value.indexOf('\0'));
+    }
+  }
+  return row;
+}
+
 function runStatement<Row>(
   statement: Database.Statement,
   parameters: SqlValue[],
 ): Row[] {
   const values = parameters.map(convertParameter);
   if (statement.reader) {
-    return statement.all(values) as Row[];
+    const rows = statement.all(values) as Record<string, unknown>[];
+    return rows.map(truncateTextColumns) as Row[];
   }
   statement.run(values);
   return [];

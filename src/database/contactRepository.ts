@@ -46,8 +46,10 @@ export function saveContactChanges(
       ]),
     },
     createStatement(
-      `UPDATE messages SET rules_version = 0 WHERE direction = 'in' AND thread_id ${IN_LIST}`,
-      [addressList],
+      `UPDATE messages SET rules_version = 0
+       WHERE thread_id IN (SELECT id FROM threads WHERE id ${IN_LIST} OR participants IS NOT NULL)
+         AND direction = 'in' AND normalized_address ${IN_LIST}`,
+      [addressList, addressList],
     ),
   ]);
 }

@@ -52,3 +52,11 @@ test('rolls back a batch when one row fails', async () => {
   await expect(batch).rejects.toMatchObject({code: 'SQLITE_CONSTRAINT_UNIQUE'});
   expect(await connection.query('SELECT value FROM items')).toEqual([]);
 });
+
+test('truncates a text result at its first NUL', async () => {
+  const {connection} = await openWithTable();
+
+  const rows = await connection.query('SELECT ? AS value', ['before\0after']);
+
+  expect(rows).toEqual([{value: 'before'}]);
+});

@@ -6,7 +6,7 @@ export type ClipboardService = ReturnType<typeof createClipboardService>;
 
 export const CLIPBOARD_CLEAR_DELAY_MS = 60_000;
 
-const CODE_SHAPE = /^[a-z\d]{4,8}$/i;
+const CODE_SHAPE = /^(?=.*\d)[a-z\d]{4,8}$/i;
 
 export function createClipboardService({
   clipboard,

@@ -1,4 +1,5 @@
 import {listMessagesReceivedAt} from '../../database/messageRepository';
+import {getThread, setThreadFlag} from '../../database/threadRepository';
 import type {Message} from '../../domain/message';
 import type {Delivery} from '../../native/NativeTextwardSms';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
@@ -7,6 +8,7 @@ import {canUseSystemStore} from '../device/createDeviceService';
 import type {NotificationService} from '../notifications/createNotificationService';
 import type {ServiceContext} from '../serviceContext';
 import type {Ingestion} from '../sync/createIngestion';
+import {getStorableBody} from '../sync/matchMessages';
 
 export type DeliveryService = ReturnType<typeof createDeliveryService>;
 
@@ -23,7 +25,7 @@ function isUnstored(delivery: Delivery): boolean {
 function isDeliveredBy(delivery: Delivery, message: Message): boolean {
   return delivery.systemId === null
     ? message.address === (delivery.address ?? '') &&
-        message.body === (delivery.body ?? '')
+        message.body === getStorableBody(delivery.body)
     : message.systemId === delivery.systemId;
 }
 
@@ -45,6 +47,14 @@ export function createDeliveryService(
     }
   }
 
+  /** Ingestion unarchives by date, which misses a text dated before the thread's newest, as after a clock change. */
+  async function unarchiveThread(threadId: string): Promise<void> {
+    const thread = await getThread(database, threadId);
+    if (thread?.archived) {
+      await setThreadFlag(database, [threadId], 'archived', false);
+    }
+  }
+
   /** Acknowledges last, so that a failure leaves the delivery to be retried and announced natively. */
   async function announceDelivery(delivery: Delivery, journal: Delivery[]) {
     await work.run('refreshSender', () =>
@@ -61,6 +71,7 @@ export function createDeliveryService(
       candidates.find(candidate => isDeliveredBy(delivery, candidate)) ??
       candidates[candidates.length - 1];
     if (message) {
+      await unarchiveThread(message.threadId);
       await notifications.announceMessage(message);
     }
     await sms.acknowledgeDeliveries([delivery.deliveryId]);

@@ -14,6 +14,16 @@ export type SearchService = ReturnType<typeof createSearchService>;
 
 const NUMBER_PUNCTUATION = /[()+./-]/g;
 
+/** Zeros that may be a trunk or international prefix: at least four digits follow them. */
+const DIALING_PREFIX = /^0{1,2}(?=\d{4})/;
+
+/** SQLite limits the depth of a condition. Further words would hardly narrow the result. */
+const MAX_TERM_COUNT = 32;
+
+function getQueryTerms(query: string): string[] {
+  return getSearchTerms(query).slice(0, MAX_TERM_COUNT);
+}
+
 export function createSearchService({database, device}: ServiceContext) {
   /** A whole number is matched in its normalized form, and a fragment without its trunk prefix. */
   function getSearchDigits(query: string, terms: string[]): string | null {
@@ -21,14 +31,14 @@ export function createSearchService({database, device}: ServiceContext) {
     if (!/^\d{3,}$/.test(digits)) {
       return null;
     }
-    const fragment = digits.replace(/^0{1,2}/, '');
+    const fragment = digits.replace(DIALING_PREFIX, '');
     const {regionCode} = device.store.getState();
     const normalized = normalizeAddress(query, regionCode);
     return normalized.endsWith(fragment) ? fragment : normalized;
   }
 
   function parseSenderQuery(query: string): SenderQuery {
-    const terms = getSearchTerms(query);
+    const terms = getQueryTerms(query);
     return {terms, digits: getSearchDigits(query, terms)};
   }
 
@@ -46,7 +56,7 @@ export function createSearchService({database, device}: ServiceContext) {
       query: string,
       cursor: Cursor | null,
     ): Promise<Page<ThreadSummary>> {
-      const terms = getSearchTerms(query);
+      const terms = getQueryTerms(query);
       return terms.length === 0
         ? {items: [], nextCursor: null}
         : searchMessages(database, terms, cursor);

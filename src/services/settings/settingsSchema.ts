@@ -9,6 +9,7 @@ export const settingsSchema = z.object({
   notificationContent: z
     .enum(['sender', 'text', 'textAndCodes'])
     .default('text'),
+  dismissedNotices: z.array(z.enum(['contacts', 'notifications'])).default([]),
   clipboardAutoClear: z.boolean().default(false),
   cloudEnabled: z.boolean().default(false),
   reportsEnabled: z.boolean().default(false),

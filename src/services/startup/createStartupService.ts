@@ -64,6 +64,7 @@ export function createStartupService(
 
     /** Reports failure through `store`, and may be called again to retry. */
     async start(): Promise<void> {
+      const signal = work.getSignal();
       try {
         await Promise.all([
           settings.load(),
@@ -73,6 +74,9 @@ export function createStartupService(
       } catch (error) {
         logger.logError('startApp', error);
         store.setState({status: 'failed', fault: getStorageFault(error)}, true);
+        return;
+      }
+      if (signal.aborted) {
         return;
       }
       stop();

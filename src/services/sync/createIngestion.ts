@@ -19,12 +19,18 @@ import type {ServiceContext} from '../serviceContext';
 import {createLocalClassifier} from './createLocalClassifier';
 import {
   getDirection,
+  getStorableBody,
   matchByContent,
   matchById,
   type Match,
   type SourceMessage,
 } from './matchMessages';
-import {BATCH_SIZE, readHeaderBatch} from './readHeaderBatch';
+import {
+  BATCH_SIZE,
+  readDateBatch,
+  readHeaderBatch,
+  type HeaderBatch,
+} from './readHeaderBatch';
 
 export type Ingestion = ReturnType<typeof createIngestion>;
 
@@ -144,7 +150,7 @@ export function createIngestion(context: ServiceContext) {
     );
     return sources.map(({header, content, isStored}) => {
       const address = content.address ?? '';
-      const body = content.body ?? '';
+      const body = getStorableBody(content.body);
       const normalizedAddress = normalizeOnce(address);
       const participants = getGroupMembers(content.participants);
       const direction = getDirection(header);
@@ -198,19 +204,12 @@ export function createIngestion(context: ServiceContext) {
     return matchByContent(sources, localHeaders, bodies);
   }
 
-  /** Inserts and updates about `size` rows older than `beforeDate`. Never removes a message. */
-  function ingestBatch(
-    table: StoreTable,
-    beforeDate: number,
-    size: number,
+  /** Inserts and updates the rows of `readBatch`, which runs under the store mutex. Never removes a message. */
+  function ingestHeaders(
+    readBatch: () => Promise<HeaderBatch>,
   ): Promise<BatchResult> {
     return storeMutex.runExclusive(async () => {
-      const {headers, minDate} = await readHeaderBatch(
-        sms,
-        table,
-        beforeDate,
-        size,
-      );
+      const {table, headers, minDate, beforeDate} = await readBatch();
       const byId = matchById(
         table,
         headers,
@@ -234,11 +233,13 @@ export function createIngestion(context: ServiceContext) {
   }
 
   return {
-    ingestBatch,
+    /** Ingests about `size` rows older than `beforeDate`. */
+    ingestBatch: (table: StoreTable, beforeDate: number, size: number) =>
+      ingestHeaders(() => readHeaderBatch(sms, table, beforeDate, size)),
 
     /** Ingests the rows dated exactly `date`. */
     async ingestDate(table: StoreTable, date: number): Promise<void> {
-      await ingestBatch(table, date + 1, 1);
+      await ingestHeaders(() => readDateBatch(sms, table, date));
     },
 
     /** Saves texts of one `date` that the system store refused. Sync links them once it has them. */

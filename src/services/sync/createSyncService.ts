@@ -85,11 +85,13 @@ export function createSyncService(
   async function importMessages(): Promise<void> {
     let isComplete = false;
     try {
+      importStore.setState({status: 'running'});
       importStore.setState({
-        status: 'running',
         importedCount: await countMessages(database),
         totalCount: await sms.countMessages(),
       });
+      // Contacts come first, because verdicts depend on them.
+      await work.run('refreshContacts', refreshContacts);
       const isScanComplete = await reconcileMessages(insertedCount =>
         importStore.setState(({importedCount, totalCount}) => ({
           importedCount: Math.min(importedCount + insertedCount, totalCount),
@@ -110,18 +112,27 @@ export function createSyncService(
     }
   });
 
-  const scanMessages = createCoalescedTask(async () => {
+  async function importOrReconcile(): Promise<void> {
     if (!(await canSync())) {
       return;
     }
     if (await isImportComplete(database)) {
       await reconcileMessages(() => undefined);
     } else {
-      // Contacts come first, because verdicts depend on them.
-      await work.run('refreshContacts', refreshContacts);
       await importMessages();
     }
     await storeWriter.flushWrites();
+  }
+
+  const scanMessages = createCoalescedTask(async () => {
+    try {
+      await importOrReconcile();
+    } catch (error) {
+      if (importStore.getState().status === 'pending') {
+        importStore.setState({status: 'failed'});
+      }
+      throw error;
+    }
   });
 
   async function syncContacts(): Promise<void> {

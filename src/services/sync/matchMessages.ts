@@ -22,6 +22,13 @@ export function getDirection(header: StoreHeader): Direction {
   return header.box === 'inbox' ? 'in' : 'out';
 }
 
+const UNPAIRED_SURROGATE = /\p{Cs}/gu;
+
+/** Returns `body` as the database holds it: UTF-8 cannot encode an unpaired surrogate. */
+export function getStorableBody(body: string | null): string {
+  return (body ?? '').replace(UNPAIRED_SURROGATE, '\ufffd');
+}
+
 function isSameRow(table: StoreTable, header: StoreHeader, local: LocalHeader) {
   return (
     header.date === local.timestamp &&
@@ -32,9 +39,10 @@ function isSameRow(table: StoreTable, header: StoreHeader, local: LocalHeader) {
 }
 
 /**
- * Pairs rows by id, without their text. A date on which any row of either side
- * has no partner is unsettled: its ids may have been reused or renumbered, so
- * all of its rows are left for `matchByContent`.
+ * Pairs rows by id, without their text. A date is unsettled when a row of either
+ * side has no partner, or when several rows share it: its ids may have been reused
+ * or exchanged, so all of its rows are left for `matchByContent`. `headers` must
+ * be ordered by date.
  */
 export function matchById(
   table: StoreTable,
@@ -47,14 +55,20 @@ export function matchById(
   const unmatchedLocals = new Set(localHeaders);
   const unsettledDates = new Set<number>();
   const matches: Match[] = [];
+  let previousDate: number | null = null;
   for (const header of headers) {
     const local = localsBySystemId.get(header.id);
-    if (local && isSameRow(table, header, local)) {
+    if (
+      header.date !== previousDate &&
+      local &&
+      isSameRow(table, header, local)
+    ) {
       matches.push({header, local});
       unmatchedLocals.delete(local);
     } else {
       unsettledDates.add(header.date);
     }
+    previousDate = header.date;
   }
   unmatchedLocals.forEach(local => unsettledDates.add(local.timestamp));
   return {
@@ -77,7 +91,9 @@ export function matchByContent(
     const {timestamp, direction, address} = local;
     const body = localBodies.get(local.id);
     const key = JSON.stringify([timestamp, direction, address, body]);
-    candidatesByKey.set(key, [...(candidatesByKey.get(key) ?? []), local]);
+    const candidates = candidatesByKey.get(key) ?? [];
+    candidates.push(local);
+    candidatesByKey.set(key, candidates);
   }
   const matches: Match[] = [];
 
@@ -91,7 +107,7 @@ export function matchByContent(
           header.date,
           getDirection(header),
           content.address ?? '',
-          content.body ?? '',
+          getStorableBody(content.body),
         ]),
       ) ?? [];
     const local = candidates.find(

@@ -51,3 +51,14 @@ export async function readHeaderBatch(
     position = last;
   }
 }
+
+/** Reads the rows dated exactly `date`. */
+export async function readDateBatch(
+  sms: Spec,
+  table: StoreTable,
+  date: number,
+): Promise<HeaderBatch> {
+  const batch = await readHeaderBatch(sms, table, date + 1, 1);
+  const headers = batch.headers.filter(header => header.date === date);
+  return {...batch, headers, minDate: date};
+}

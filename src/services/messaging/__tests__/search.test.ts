@@ -1,0 +1,157 @@
+import {deleteThread} from '../../../../dev/testing/actions';
+import {createTestApp} from '../../../../dev/testing/createTestApp';
+import {
+  ADDRESSES,
+  BODIES,
+  buildContact,
+  buildRow,
+  buildRows,
+} from '../../../../dev/testing/factories';
+import {readAllPages} from '../../../../dev/testing/queries';
+import {PAGE_SIZE} from '../../../database/paging';
+
+const {friend, colleague, bank} = ADDRESSES;
+
+async function searchBodies({services}, query) {
+  const results = await readAllPages(cursor =>
+    services.search.searchMessages(query, cursor),
+  );
+  return results.map(({message}) => message.body);
+}
+
+async function searchThreadIds({services}, query) {
+  const results = await services.search.searchThreads(query);
+  return results.map(({thread}) => thread.id);
+}
+
+describe('text', () => {
+  test.each([
+    ['CAFE', 'Meet at the café'],
+    ['café', 'MEET AT THE CAFE'],
+    ['привет', 'ПРИВЕТ всем'],
+    ['车站', '明天在车站见面'],
+    ['station north', 'North exit of the station'],
+    ['%', 'Save 20% today'],
+    ['_', 'user_name'],
+    ["it's", "it's here"],
+    ['"', 'She said "yes"'],
+    ['\\', 'C:\\temp'],
+    ['*', 'Dial *123'],
+  ])('%s matches only %s', async (query, body) => {
+    const app = await createTestApp({
+      rows: [buildRow({body}), buildRow({body: 'Unrelated'})],
+    });
+
+    expect(await searchBodies(app, query)).toEqual([body]);
+  });
+
+  test.each([
+    ['a blank query', '  '],
+    ['SQL syntax', "' OR 1=1 --"],
+    [
+      '2,000 words',
+      Array.from({length: 2000}, (_, index) => `w${index}`).join(' '),
+    ],
+  ])('%s matches nothing', async (_, query) => {
+    const app = await createTestApp({rows: [buildRow()]});
+
+    expect(await searchBodies(app, query)).toEqual([]);
+    expect(await searchThreadIds(app, query)).toEqual([]);
+  });
+
+  test('finds a word at the end of a 10,000-character body', async () => {
+    const body = `${'long text '.repeat(1000)}postscript`;
+    const app = await createTestApp({rows: [buildRow({body})]});
+
+    expect(await searchBodies(app, 'postscript')).toEqual([body]);
+  });
+
+  test('lists matches newest first across pages', async () => {
+    const rows = buildRows(PAGE_SIZE * 2 + 1);
+    const app = await createTestApp({rows});
+
+    expect(await searchBodies(app, 'message')).toEqual(
+      rows.map(row => row.body).reverse(),
+    );
+  });
+
+  test('includes archived threads', async () => {
+    const app = await createTestApp({rows: [buildRow()]});
+    await app.services.threads.setArchived([friend], true);
+
+    expect(await searchBodies(app, 'lunch')).toEqual([BODIES.safe]);
+  });
+
+  test('excludes deleted messages', async () => {
+    const app = await createTestApp({rows: [buildRow()]});
+    await deleteThread(app);
+
+    expect(await searchBodies(app, 'lunch')).toEqual([]);
+  });
+});
+
+describe('sender', () => {
+  function createApp() {
+    return createTestApp({
+      rows: [friend, colleague, bank].map(address => buildRow({address})),
+      contacts: [buildContact('Zoë Martín', '(202) 555-0101')],
+    });
+  }
+
+  test.each([
+    'zoe',
+    'MARTIN zo',
+    '(202) 555-0101',
+    '+1 202 555 0101',
+    '555.0101',
+    '0101',
+    '٢٠٢٥٥٥٠١٠١',
+  ])('%s finds the contact', async query => {
+    expect(await searchThreadIds(await createApp(), query)).toEqual([friend]);
+  });
+
+  test('a sender ID matches in any case', async () => {
+    expect(await searchThreadIds(await createApp(), 'orla')).toEqual([bank]);
+  });
+
+  test('the leading zeros of a short fragment must match', async () => {
+    expect(await searchThreadIds(await createApp(), '0012')).toEqual([]);
+  });
+
+  test('a national number with a trunk prefix finds its thread', async () => {
+    const address = '+447700900123';
+    const app = await createTestApp({
+      rows: [buildRow({address})],
+      deviceState: {regionCode: 'GB'},
+    });
+
+    expect(await searchThreadIds(app, '07700 900123')).toEqual([address]);
+  });
+
+  test('a group is found by the name of a member', async () => {
+    const app = await createTestApp({
+      rows: [
+        buildRow({
+          table: 'mms',
+          address: colleague,
+          participants: [friend, colleague],
+        }),
+      ],
+      contacts: [buildContact('Ana')],
+    });
+
+    expect(await searchThreadIds(app, 'ana')).toEqual([
+      `${friend},${colleague}`,
+    ]);
+  });
+});
+
+test('finds a recipient among contacts who have no thread', async () => {
+  const app = await createTestApp({
+    contacts: [buildContact('Ana'), buildContact('Ben', colleague)],
+  });
+
+  expect(await app.services.search.searchContacts('be')).toMatchObject([
+    {name: 'Ben', normalizedAddress: colleague},
+  ]);
+});
