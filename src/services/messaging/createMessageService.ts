@@ -12,7 +12,7 @@ import type {ServiceContext} from '../serviceContext';
 
 export type MessageService = ReturnType<typeof createMessageService>;
 
-const CODE_HISTORY_MS = 24 * 60 * 60_000;
+export const CODE_HISTORY_MS = 24 * 60 * 60_000;
 
 export function createMessageService({clock, database, links}: ServiceContext) {
   return {

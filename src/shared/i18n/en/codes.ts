@@ -1,1 +1,36 @@
-export const codes = {} as const;
+export const codes = {
+  title: 'Codes',
+  subtitle: 'Last 24 hours',
+  active: 'Active',
+  expired: 'Expired',
+  emptyTitle: 'No recent codes',
+  emptyMessage: 'Codes from the last 24 hours appear here, ready to copy.',
+  oneTimeCode: 'One-time code',
+  senderAndPurpose: '{{sender}} · {{purpose}}',
+  openConversation: 'Open conversation with {{sender}}',
+  copyCode: 'Copy code {{code}}',
+  copied: 'Code copied',
+  copiedWithClear: 'Code copied. It clears in 60 seconds.',
+  offerClear: 'Clear in 60 s',
+  clearScheduled: 'The code clears in 60 seconds.',
+  expiry: {
+    label: 'Time left',
+    underMinute: 'Under 1 min left',
+    minutes: '{{count}} min left',
+    hours: '{{count}} h left',
+    days: '{{count}} days left',
+    estimate: 'About {{count}} min left',
+  },
+  guidance: {
+    general: 'Keep this code to yourself.',
+    delivery: 'Give it only to the courier at your door.',
+    warned: 'This code came with warning signs. Don’t share it.',
+    doNotShare: {
+      login: 'Login code. Do not share it.',
+      payment: 'Payment code. Do not share it.',
+      account_change: 'Account change code. Do not share it.',
+      sign_up: 'Sign-up code. Do not share it.',
+      unknown: 'Do not share this code with anyone.',
+    },
+  },
+} as const;

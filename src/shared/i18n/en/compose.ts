@@ -1,1 +1,36 @@
-export const compose = {} as const;
+export const compose = {
+  title: 'New message',
+  to: 'To',
+  recipientPlaceholder: 'Name or number',
+  changeRecipient: 'Change recipient',
+  contacts: 'Contacts',
+  sendTo: 'Send to {{number}}',
+  number: {
+    shortCode: 'Short code. It may cost more than a normal text.',
+    international: 'International number: {{country}}',
+    unrecognized: 'This number doesn’t look right. Check it before you send.',
+  },
+  recipientError: {
+    empty: 'Enter a number or choose a contact.',
+    tooShort: 'This number is too short.',
+    tooLong: 'This number is too long.',
+    invalid: 'Choose a contact, or enter a number using digits.',
+  },
+  noContactsTitle: 'Who is it for?',
+  noContactsMessage: 'Enter a phone number or a short code.',
+  noMatchTitle: 'No matching contacts',
+  contactsDenied: 'Allow contacts to find people by name, or enter a number.',
+  contactsFailed: 'Contacts couldn’t be loaded. You can still enter a number.',
+  bodyLabel: 'Message',
+  bodyPlaceholder: 'Text message',
+  send: 'Send',
+  segments: '{{remaining}} left · {{count}} SMS',
+  overLimit_one: 'Too long by {{count}} character',
+  overLimit_other: 'Too long by {{count}} characters',
+  discard: {
+    title: 'Discard this message?',
+    message: 'What you typed hasn’t been sent.',
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
+} as const;

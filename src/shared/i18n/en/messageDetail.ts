@@ -1,1 +1,34 @@
-export const messageDetail = {} as const;
+export const messageDetail = {
+  source: {
+    local: 'Checked on this phone',
+    cloud: 'Checked in the cloud',
+    user: 'Marked by you',
+  },
+  confidence: 'confidence',
+  confidenceLabel: 'Confidence',
+  originalVerdict: 'Textward sorted it as {{category}}.',
+  undoOverride: 'Undo your mark',
+  code: 'Code',
+  why: 'Why',
+  signsFound: 'Worth noticing',
+  evidence: '“{{evidence}}”',
+  noSignsTitle: 'No warning signs found',
+  noSignsDetail: 'That isn’t a guarantee that the sender is genuine',
+  riskyLinks: 'Risky links',
+  realHost: 'Goes to {{host}}',
+  disclaimer:
+    'Textward can be wrong. Check with the sender through their own app or website before you act.',
+  markSafe: 'Mark safe',
+  markSuspicious: 'Mark suspicious',
+  dateAndTime: '{{date}}, {{time}}',
+  outgoing: {
+    to: 'To',
+    time: 'Time',
+    type: 'Type',
+    mms: 'Picture message (MMS)',
+    sms_one: 'Text message (SMS)',
+    sms_other: 'Text message, {{count}} SMS',
+    notChecked: 'Textward doesn’t check the messages you send.',
+  },
+  deleted: 'This message has been deleted.',
+} as const;

@@ -1,0 +1,115 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type TextInput} from 'react-native';
+import {validateRecipient} from '../../domain/address/validateRecipient';
+import type {ScreenProps} from '../../navigation/routes';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {TextField} from '../../shared/components/TextField';
+import {spacing} from '../../shared/theme/tokens';
+import {useServices} from '../common/ServicesContext';
+import {useDeviceState} from '../common/useDeviceState';
+import {SCREEN_EDGES_ABOVE_BAR} from './BottomBar';
+import {ComposeBar} from './ComposeBar';
+import {DiscardGuard} from './DiscardGuard';
+import {RecipientSuggestions} from './RecipientSuggestions';
+import {SelectedRecipient} from './SelectedRecipient';
+
+export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
+  const {t} = useTranslation();
+  const {sending} = useServices();
+  const regionCode = useDeviceState(state => state.regionCode);
+  const bodyInputRef = useRef<TextInput>(null);
+  const [recipient, setRecipient] = useState(route.params?.recipient ?? '');
+  // A submitted recipient shows as selected when it is valid, and with its error otherwise.
+  const [isSubmitted, setIsSubmitted] = useState(recipient !== '');
+  const [body, setBody] = useState(route.params?.body ?? '');
+  const [sentThreadId, setSentThreadId] = useState<string | null>(null);
+  const validation = validateRecipient(recipient, regionCode);
+
+  // Navigates after the render that lifts the discard guard.
+  useEffect(() => {
+    if (sentThreadId !== null) {
+      navigation.replace('Conversation', {threadId: sentThreadId});
+    }
+  }, [navigation, sentThreadId]);
+
+  function editRecipient(text: string): void {
+    setRecipient(text);
+    setIsSubmitted(false);
+  }
+
+  function submitRecipient(text: string): void {
+    setRecipient(text);
+    setIsSubmitted(true);
+    if (validateRecipient(text, regionCode).isValid) {
+      bodyInputRef.current?.focus();
+    }
+  }
+
+  async function sendMessage(): Promise<void> {
+    setIsSubmitted(true);
+    if (validation.isValid) {
+      const {address} = validation;
+      setSentThreadId(await sending.sendMessage({address, body}));
+      setBody('');
+    }
+  }
+
+  return (
+    <Screen
+      edges={SCREEN_EDGES_ABOVE_BAR}
+      header={
+        <ScreenHeader
+          title={t('compose.title')}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        <ComposeBar
+          inputRef={bodyInputRef}
+          body={body}
+          onChangeBody={setBody}
+          onSend={sendMessage}
+        />
+      }>
+      {isSubmitted && validation.isValid ? (
+        <SelectedRecipient
+          address={validation.address}
+          onClear={() => editRecipient('')}
+        />
+      ) : (
+        <>
+          <View style={styles.field}>
+            <TextField
+              label={t('compose.to')}
+              placeholder={t('compose.recipientPlaceholder')}
+              error={
+                isSubmitted && !validation.isValid
+                  ? t(`compose.recipientError.${validation.error}`)
+                  : undefined
+              }
+              value={recipient}
+              onChangeText={editRecipient}
+              onSubmitEditing={() => submitRecipient(recipient)}
+              autoFocus
+              autoCorrect={false}
+              enterKeyHint="next"
+              submitBehavior="submit"
+            />
+          </View>
+          <RecipientSuggestions
+            query={recipient}
+            typedAddress={validation.isValid ? validation.address : null}
+            onSelect={submitRecipient}
+          />
+        </>
+      )}
+      <DiscardGuard
+        hasUnsentText={sentThreadId === null && body.trim() !== ''}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({field: {paddingHorizontal: spacing.lg}});

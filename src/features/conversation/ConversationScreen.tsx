@@ -1,0 +1,79 @@
+import {useQuery} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Thread} from '../../domain/thread';
+import type {ScreenProps} from '../../navigation/routes';
+import {ErrorState} from '../../shared/components/ErrorState';
+import {LoadingState} from '../../shared/components/LoadingState';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {useServices} from '../common/ServicesContext';
+import {SCREEN_EDGES_ABOVE_BAR} from '../compose/BottomBar';
+import {ConversationFooter} from './ConversationFooter';
+import {ConversationHeader} from './ConversationHeader';
+import {EmptyConversation} from './EmptyConversation';
+import type {MessageListHandle} from './MessageList';
+import {ThreadMessages} from './ThreadMessages';
+import {useVisibleThread} from './useVisibleThread';
+
+export function ConversationScreen({
+  navigation,
+  route,
+}: ScreenProps<'Conversation'>) {
+  const {t} = useTranslation();
+  const {threads} = useServices();
+  const {threadId, messageId} = route.params;
+  const query = useQuery({
+    queryKey: ['thread', threadId],
+    queryFn: () => threads.getThread(threadId),
+  });
+
+  if (query.data) {
+    return (
+      <Conversation key={threadId} thread={query.data} messageId={messageId} />
+    );
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('conversation.title')}
+          onBack={() => navigation.goBack()}
+        />
+      }>
+      {query.isPending && <LoadingState />}
+      {query.isError && <ErrorState onRetry={() => void query.refetch()} />}
+      {query.isSuccess && <EmptyConversation />}
+    </Screen>
+  );
+}
+
+function Conversation({
+  thread,
+  messageId,
+}: {
+  thread: Thread;
+  messageId?: string;
+}) {
+  const listRef = useRef<MessageListHandle>(null);
+  useVisibleThread(thread);
+  return (
+    <Screen
+      edges={SCREEN_EDGES_ABOVE_BAR}
+      header={<ConversationHeader thread={thread} />}
+      footer={
+        <ConversationFooter
+          thread={thread}
+          onSent={() => listRef.current?.showNewest()}
+        />
+      }>
+      <ThreadMessages
+        key={messageId}
+        listRef={listRef}
+        threadId={thread.id}
+        isGroup={thread.participants.length > 0}
+        messageId={messageId}
+      />
+    </Screen>
+  );
+}

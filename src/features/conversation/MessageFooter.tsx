@@ -1,0 +1,92 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {Message} from '../../domain/message';
+import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
+import {CategoryChip} from '../../shared/components/CategoryChip';
+import {IconText} from '../../shared/components/IconText';
+import {formatClockTime} from '../../shared/format/time';
+import {spacing} from '../../shared/theme/tokens';
+import {useServices} from '../common/ServicesContext';
+import {useExclusiveAction} from '../compose/useExclusiveAction';
+import {DELIVERY_ICONS, getDeliveryStatus} from './deliveryStatus';
+
+interface MessageFooterProps {
+  message: Message;
+  onOpenDetail: () => void;
+}
+
+/** The time with the category chip or, for an outgoing message, the delivery status. */
+export function MessageFooter({message, onOpenDetail}: MessageFooterProps) {
+  const {t} = useTranslation();
+  const isIncoming = message.direction === 'in';
+  const status = getDeliveryStatus(message);
+  const isFailed = status === 'failed';
+  const time = formatClockTime(message.timestamp);
+  const summary = isIncoming
+    ? t(`verdict.category.${message.displayedCategory}`)
+    : t(`conversation.status.${status}`);
+
+  return (
+    <View style={styles.footer}>
+      <Pressable
+        role="button"
+        aria-label={t('conversation.showDetailsOf', {summary, time})}
+        hitSlop={spacing.sm}
+        onPress={onOpenDetail}
+        style={({pressed}) => [styles.summary, pressed && styles.pressed]}>
+        {isIncoming ? (
+          <CategoryChip category={message.displayedCategory} />
+        ) : (
+          <IconText
+            icon={DELIVERY_ICONS[status]}
+            text={summary}
+            variant="caption"
+            tone={isFailed ? 'suspicious' : 'neutral'}
+            weight={isFailed ? 'bold' : 'regular'}
+          />
+        )}
+        <AppText variant="caption" tone="neutral">
+          {time}
+        </AppText>
+      </Pressable>
+      {isFailed && !message.isMms && (
+        <RetryButton key={message.id} message={message} />
+      )}
+    </View>
+  );
+}
+
+function RetryButton({message}: {message: Message}) {
+  const {t} = useTranslation();
+  const {sending} = useServices();
+  const {isRunning, run} = useExclusiveAction();
+  return (
+    <Button
+      variant="text"
+      icon={RotateCw}
+      label={t('conversation.retry')}
+      aria-label={t('conversation.retrySend')}
+      isBusy={isRunning}
+      onPress={() => run('retrySend', () => sending.retrySend(message))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 32,
+    paddingHorizontal: spacing.xs,
+  },
+  pressed: {opacity: 0.7},
+});

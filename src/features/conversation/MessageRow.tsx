@@ -1,0 +1,101 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import type {Message} from '../../domain/message';
+import {AppText} from '../../shared/components/AppText';
+import {getSenderName} from '../../shared/format/senderNames';
+import type {Theme} from '../../shared/theme/theme';
+import {spacing} from '../../shared/theme/tokens';
+import {useStyles} from '../../shared/theme/useStyles';
+import {useAppNavigation} from '../common/useAppNavigation';
+import {useDeviceState} from '../common/useDeviceState';
+import {Bubble} from './Bubble';
+import {MessageFooter} from './MessageFooter';
+import type {LinkHandler} from './useLinkOpener';
+
+interface MessageRowProps {
+  message: Message;
+  /** Set on the first message of a day. */
+  dayLabel: string | null;
+  joinsPrevious: boolean;
+  joinsNext: boolean;
+  isGroup: boolean;
+  isHighlighted: boolean;
+  onOpenLink: LinkHandler;
+}
+
+// Every refetch returns new message objects, so props are compared by value.
+export const MessageRow = memo(function MessageRow({
+  message,
+  dayLabel,
+  joinsPrevious,
+  joinsNext,
+  isGroup,
+  isHighlighted,
+  onOpenLink,
+}: MessageRowProps) {
+  const navigation = useAppNavigation();
+  const regionCode = useDeviceState(state => state.regionCode);
+  const styles = useStyles(createStyles);
+  const isIncoming = message.direction === 'in';
+
+  function openDetail(): void {
+    Keyboard.dismiss();
+    navigation.navigate('MessageDetail', {messageId: message.id});
+  }
+
+  return (
+    <View>
+      {dayLabel !== null && (
+        <AppText
+          role="heading"
+          variant="caption"
+          weight="medium"
+          tone="neutral"
+          align="center"
+          style={styles.dayLabel}>
+          {dayLabel}
+        </AppText>
+      )}
+      <View
+        testID={isHighlighted ? 'highlightedMessage' : undefined}
+        style={[
+          styles.row,
+          isIncoming ? styles.incoming : styles.outgoing,
+          joinsPrevious && styles.joined,
+          isHighlighted && styles.highlighted,
+        ]}>
+        {isGroup && isIncoming && !joinsPrevious && (
+          <AppText
+            variant="caption"
+            weight="bold"
+            tone="neutral"
+            numberOfLines={1}
+            style={styles.senderName}>
+            {getSenderName(message, regionCode)}
+          </AppText>
+        )}
+        <Bubble
+          message={message}
+          joinsPrevious={joinsPrevious}
+          onOpenDetail={openDetail}
+          onOpenLink={link => onOpenLink(link, message)}
+        />
+        {!joinsNext && (
+          <MessageFooter message={message} onOpenDetail={openDetail} />
+        )}
+      </View>
+    </View>
+  );
+}, isEqual);
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    dayLabel: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+    row: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+    incoming: {alignItems: 'flex-start'},
+    outgoing: {alignItems: 'flex-end'},
+    joined: {paddingTop: 2},
+    highlighted: {backgroundColor: colors.otpContainer},
+    senderName: {paddingHorizontal: spacing.md, paddingBottom: spacing.xs},
+  });

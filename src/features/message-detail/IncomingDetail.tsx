@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {isWarned, type Message} from '../../domain/message';
+import type {Category} from '../../domain/verdict';
+import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
+import {SectionLabel} from '../../shared/components/SectionLabel';
+import {spacing} from '../../shared/theme/tokens';
+import {useServices} from '../common/ServicesContext';
+import {useRunAction} from '../common/useRunAction';
+import {hasCopyableCode} from '../otp-hub/codeMessage';
+import {CodePanel} from '../otp-hub/CodePanel';
+import {ReasonList} from './ReasonList';
+import {RiskyLinkList} from './RiskyLinkList';
+import {VerdictCard} from './VerdictCard';
+
+export function IncomingDetail({message}: {message: Message}) {
+  const {t} = useTranslation();
+  const {messages} = useServices();
+  const runAction = useRunAction();
+
+  function setOverride(category: Category | null): void {
+    runAction('setOverride', () => messages.setOverride(message, category));
+  }
+
+  return (
+    <>
+      <VerdictCard message={message} onUndoOverride={() => setOverride(null)} />
+      {hasCopyableCode(message) && (
+        <>
+          <SectionLabel>{t('messageDetail.code')}</SectionLabel>
+          <CodePanel message={message} />
+        </>
+      )}
+      <ReasonList message={message} />
+      <RiskyLinkList links={message.riskyLinks} />
+      <AppText variant="caption" tone="neutral" style={styles.disclaimer}>
+        {t('messageDetail.disclaimer')}
+      </AppText>
+      <View style={styles.actions}>
+        <Button
+          variant="outlined"
+          label={t('messageDetail.markSafe')}
+          disabled={message.userOverride === 'safe'}
+          onPress={() => setOverride('safe')}
+          style={styles.action}
+        />
+        <Button
+          variant={isWarned(message) ? 'filled' : 'outlined'}
+          tone="suspicious"
+          label={t('messageDetail.markSuspicious')}
+          disabled={message.userOverride === 'suspicious'}
+          onPress={() => setOverride('suspicious')}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  disclaimer: {marginVertical: spacing.lg},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  action: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
+});
