@@ -30,7 +30,7 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
       haste: {...reactNativePreset.haste, defaultPlatform: 'android'},
-      resolver: 'react-native-reanimated/jest/resolver',
+      resolver: '<rootDir>/jest.resolver.js',
       transform: {'\\.mjs$': 'babel-jest'},
       transformIgnorePatterns: [
         `node_modules/(?!${untranspiledPackages.join('|')})`,
