@@ -38,6 +38,7 @@ export function usePagedQuery<Item, PageCursor>(
   return {
     items,
     status,
+    hasNextPage,
     retry: () => void refetch(),
     loadNextPage: () => {
       if (hasNextPage) {

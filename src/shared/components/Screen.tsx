@@ -15,6 +15,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** The safe-area edges to inset; all by default. Omit `bottom` above a tab bar. */
   edges?: readonly Edge[];
+  /** When false, the keyboard covers the content instead of shrinking it. */
+  isKeyboardAvoiding?: boolean;
 }
 
 export function Screen({
@@ -23,11 +25,15 @@ export function Screen({
   footer,
   isScrollable = false,
   edges,
+  isKeyboardAvoiding = true,
 }: ScreenProps) {
   const styles = useStyles(createStyles);
   return (
     <SafeAreaView edges={edges} style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={isKeyboardAvoiding}
+        style={styles.fill}>
         {header}
         {isScrollable ? (
           <ScrollView

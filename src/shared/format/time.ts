@@ -8,6 +8,11 @@ import {i18n} from '../i18n/i18n';
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_HOUR = 60;
 
+// Only the hour cycle comes from Intl: a cached formatter would miss a time zone change.
+const IS_TWELVE_HOUR_LOCALE =
+  new Intl.DateTimeFormat(undefined, {hour: 'numeric'}).resolvedOptions()
+    .hour12 === true;
+
 function isWithinPastWeek(dayCount: number): boolean {
   return dayCount > 0 && dayCount < DAYS_PER_WEEK;
 }
@@ -18,9 +23,12 @@ function formatShortDate(timestamp: number, now: number): string {
     : formatDate(timestamp);
 }
 
-/** "9:40" */
-export function formatClockTime(timestamp: number): string {
-  return format(timestamp, 'H:mm');
+/** "21:40" or "9:40 PM", by default as the device's locale prefers. */
+export function formatClockTime(
+  timestamp: number,
+  isTwelveHourClock = IS_TWELVE_HOUR_LOCALE,
+): string {
+  return format(timestamp, isTwelveHourClock ? 'h:mm a' : 'H:mm');
 }
 
 /** "3 Mar 2026" */
@@ -28,7 +36,7 @@ export function formatDate(timestamp: number): string {
   return format(timestamp, 'd MMM yyyy');
 }
 
-/** "9:40" today, "Sat" within a week, else "3 Mar" or "3 Mar 2025". */
+/** The clock time today, "Sat" within a week, else "3 Mar" or "3 Mar 2025". */
 export function formatListTime(timestamp: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, timestamp);
   if (dayCount === 0) {

@@ -1,4 +1,9 @@
-import {formatDayLabel, formatListTime, formatRelativeTime} from '../time';
+import {
+  formatClockTime,
+  formatDayLabel,
+  formatListTime,
+  formatRelativeTime,
+} from '../time';
 
 const parseLocalTime = text => new Date(text).getTime();
 
@@ -6,8 +11,25 @@ const parseLocalTime = text => new Date(text).getTime();
 const now = parseLocalTime('2026-03-18T14:30');
 
 test.each([
-  ['2026-03-18T09:05', '9:05'],
-  ['2026-03-18T00:00', '0:00'],
+  ['2026-03-18T21:05', false, '21:05'],
+  ['2026-03-18T00:00', false, '0:00'],
+  ['2026-03-18T21:05', true, '9:05 PM'],
+  ['2026-03-18T00:00', true, '12:00 AM'],
+])(
+  'formatClockTime shows %s with isTwelveHourClock %s as "%s"',
+  (time, isTwelveHourClock, expected) => {
+    expect(formatClockTime(parseLocalTime(time), isTwelveHourClock)).toBe(
+      expected,
+    );
+  },
+);
+
+test('formatListTime shows the clock time from the start of today', () => {
+  const timestamp = parseLocalTime('2026-03-18T00:00');
+  expect(formatListTime(timestamp, now)).toBe(formatClockTime(timestamp));
+});
+
+test.each([
   ['2026-03-17T23:59', 'Tue'],
   ['2026-03-12T08:00', 'Thu'],
   ['2026-03-11T20:00', '11 Mar'],

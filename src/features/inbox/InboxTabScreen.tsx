@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+import type {InboxTab} from '../../domain/thread';
+import {LatestCodeCard} from '../otp-hub/LatestCodeCard';
+import {ArchivedLink} from './ArchivedLink';
+import {COMPOSE_BUTTON_CLEARANCE, ComposeButton} from './ComposeButton';
+import {InboxEmptyState} from './InboxEmptyState';
+import {ThreadList} from './ThreadList';
+
+export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
+  const tab = route.name;
+  const header = (
+    <>
+      {(tab === 'all' || tab === 'otp') && <LatestCodeCard />}
+      {tab === 'all' && <ArchivedLink />}
+    </>
+  );
+  return (
+    <View style={styles.screen}>
+      <ThreadList
+        folder="inbox"
+        tab={tab}
+        header={header}
+        emptyState={<InboxEmptyState tab={tab} />}
+        bottomPadding={COMPOSE_BUTTON_CLEARANCE}
+      />
+      <ComposeButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+});

@@ -1,0 +1,82 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useRef, type ReactElement} from 'react';
+import type {ThreadCursor} from '../../database/threadRepository';
+import type {InboxTab, ThreadFolder, ThreadSummary} from '../../domain/thread';
+import {ErrorState} from '../../shared/components/ErrorState';
+import {LoadingState} from '../../shared/components/LoadingState';
+import {useServices} from '../common/ServicesContext';
+import {useArchiveThreads} from '../common/useArchiveThreads';
+import {useDeleteThreads} from '../common/useDeleteThreads';
+import {usePagedQuery} from '../common/usePagedQuery';
+import {SwipeableThreadRow} from './SwipeableThreadRow';
+import {useToday} from './useToday';
+
+interface ThreadListProps {
+  folder: ThreadFolder;
+  tab: InboxTab;
+  /** Scrolls with the rows, and also shows above `emptyState`. */
+  header?: ReactElement;
+  emptyState: ReactElement;
+  /** The space below the last row. */
+  bottomPadding?: number;
+}
+
+export function ThreadList({
+  folder,
+  tab,
+  header,
+  emptyState,
+  bottomPadding,
+}: ThreadListProps) {
+  const {threads} = useServices();
+  const today = useToday();
+  const archiveThreads = useArchiveThreads();
+  const {deleteThreads, deletionDialog} = useDeleteThreads(tab);
+  const {items, status, retry, loadNextPage} = usePagedQuery(
+    ['threads', folder, tab],
+    (cursor: ThreadCursor | null) => threads.listThreads(folder, tab, cursor),
+  );
+  const listRef = useRef<FlashListRef<ThreadSummary>>(null);
+  useScrollToTop(listRef);
+
+  if (status === 'pending') {
+    return <LoadingState />;
+  }
+  if (status === 'error') {
+    return <ErrorState onRetry={retry} />;
+  }
+  if (items.length === 0) {
+    return (
+      <>
+        {header}
+        {emptyState}
+      </>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({thread}) => thread.id}
+        renderItem={({item}) => (
+          <SwipeableThreadRow
+            summary={item}
+            today={today}
+            onSetArchived={archiveThreads}
+            onDelete={deleteThreads}
+          />
+        )}
+        ListHeaderComponent={header}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+        // Otherwise the list would follow a thread that a new text moves to the top.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{paddingBottom: bottomPadding}}
+      />
+      {deletionDialog}
+    </>
+  );
+}

@@ -1,0 +1,157 @@
+import isEqual from 'fast-deep-equal';
+import Archive from 'lucide-react-native/icons/archive';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
+import {isWarned, type Message} from '../../domain/message';
+import {findMatchRanges} from '../../domain/text/findMatchRanges';
+import type {ThreadSummary} from '../../domain/thread';
+import type {Category} from '../../domain/verdict';
+import {AppText} from '../../shared/components/AppText';
+import {CategoryChip} from '../../shared/components/CategoryChip';
+import {HighlightedText} from '../../shared/components/HighlightedText';
+import {getThreadName} from '../../shared/format/senderNames';
+import {formatListTime} from '../../shared/format/time';
+import type {Theme} from '../../shared/theme/theme';
+import {useTheme} from '../../shared/theme/ThemeProvider';
+import {radii, spacing} from '../../shared/theme/tokens';
+import {useStyles} from '../../shared/theme/useStyles';
+import {SenderAvatar} from '../common/SenderAvatar';
+import {useAppNavigation} from '../common/useAppNavigation';
+import {useDeviceState} from '../common/useDeviceState';
+import {getMessagePreview} from './getMessagePreview';
+
+interface ThreadRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  summary: ThreadSummary;
+  today: number;
+  /** Makes the row a search result, with these folded terms highlighted. */
+  searchTerms?: readonly string[];
+}
+
+/** An outgoing message has no verdict, so a reply never labels its recipient as safe. */
+function getCategory(message: Message): Category | undefined {
+  return message.direction === 'in' ? message.displayedCategory : undefined;
+}
+
+export const ThreadRow = memo(function ThreadRow({
+  summary: {thread, message},
+  today,
+  searchTerms,
+  ...accessibilityProps
+}: ThreadRowProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  const navigation = useAppNavigation();
+  const regionCode = useDeviceState(state => state.regionCode);
+
+  const name = getThreadName(thread, regionCode);
+  const preview = getMessagePreview(message, searchTerms ?? [], t);
+  const time = formatListTime(message.timestamp, today);
+  const category = getCategory(message);
+  const isWarnedCode = category === 'otp' && isWarned(message);
+  const isUnread = searchTerms ? !message.read : thread.unreadCount > 0;
+  const isArchivedResult = searchTerms !== undefined && thread.archived;
+  const hasFailed = message.status === 'failed';
+  const label = [
+    name,
+    isUnread && t('inbox.row.unread'),
+    category && t(`verdict.category.${category}`),
+    isWarnedCode && t('inbox.row.warning'),
+    hasFailed && t('inbox.row.notSent'),
+    isArchivedResult && t('inbox.archived.title'),
+    preview,
+    time,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Pressable
+      {...accessibilityProps}
+      role="button"
+      aria-label={label}
+      onPress={() =>
+        navigation.navigate('Conversation', {
+          threadId: thread.id,
+          messageId: message.id,
+        })
+      }
+      style={({pressed}) => [styles.row, pressed && styles.pressed]}>
+      <SenderAvatar
+        thread={thread}
+        category={isWarnedCode ? 'suspicious' : category}
+      />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <HighlightedText
+            text={name}
+            ranges={searchTerms ? findMatchRanges(name, searchTerms) : []}
+            variant="subtitle"
+            weight={isUnread ? 'bold' : undefined}
+            align="left"
+            numberOfLines={1}
+            style={styles.text}
+          />
+          {isArchivedResult && (
+            <Archive size={14} color={colors.textSecondary} />
+          )}
+          <AppText
+            variant="caption"
+            tone={isUnread ? 'primary' : 'neutral'}
+            weight={isUnread ? 'bold' : undefined}>
+            {time}
+          </AppText>
+          {isUnread && <View style={styles.unreadDot} />}
+        </View>
+        <View style={styles.line}>
+          <HighlightedText
+            text={preview}
+            ranges={searchTerms ? findMatchRanges(preview, searchTerms) : []}
+            variant="bodySmall"
+            tone={isUnread ? undefined : 'neutral'}
+            align="left"
+            numberOfLines={searchTerms ? 2 : 1}
+            style={styles.text}
+          />
+          {category && <CategoryChip category={category} />}
+          {hasFailed && (
+            <AppText variant="caption" weight="bold" tone="suspicious">
+              {t('inbox.row.notSent')}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+}, isEqual);
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: 72,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
+    pressed: {backgroundColor: colors.pressed},
+    lines: {flex: 1, gap: spacing.xs},
+    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    text: {flex: 1},
+    unreadDot: {
+      width: 8,
+      height: 8,
+      borderRadius: radii.pill,
+      backgroundColor: colors.primary,
+    },
+  });

@@ -1,0 +1,108 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {BODIES, buildRow, START_TIME} from '../../../../dev/testing/factories';
+import {listBodies, listThreadIds} from '../../../../dev/testing/queries';
+import {
+  performAction,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+
+const findRow = (name = /See you at lunch/) =>
+  screen.findByRole('button', {name});
+
+async function runRowAction(actionName, rowName?) {
+  const row = await findRow(rowName);
+  await performAction(() =>
+    fireEvent(row, 'accessibilityAction', {nativeEvent: {actionName}}),
+  );
+}
+
+describe('archive', () => {
+  test('moves the thread to the archived list', async () => {
+    await renderApp({rows: [buildRow()]});
+    await runRowAction('archive');
+    await screen.findByText('No messages yet');
+    await pressButton('Archived, 1 conversation');
+    expect(await findRow()).toBeOnTheScreen();
+  });
+
+  test('is reverted by Undo', async () => {
+    const app = await renderApp({rows: [buildRow()]});
+    await runRowAction('archive');
+    await pressButton('Undo');
+    expect(await listThreadIds(app)).toHaveLength(1);
+  });
+
+  test('moves an archived thread back to the Inbox', async () => {
+    const app = await renderApp({rows: [buildRow()]});
+    await runRowAction('archive');
+    await pressButton(/^Archived/);
+    await runRowAction('archive');
+    expect(await listThreadIds(app)).toHaveLength(1);
+  });
+
+  test('reports a failed write', async () => {
+    const app = await renderApp({rows: [buildRow()]});
+    app.sql.setBatchesFailing(true);
+    await runRowAction('archive');
+    expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
+  });
+});
+
+describe('delete', () => {
+  test('removes the row', async () => {
+    await renderApp({rows: [buildRow()]});
+    await runRowAction('delete');
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('is reverted by Undo', async () => {
+    await renderApp({rows: [buildRow()]});
+    await runRowAction('delete');
+    await screen.findByText('No messages yet');
+    await pressButton('Undo');
+    expect(await findRow()).toBeOnTheScreen();
+  });
+
+  test('explains that it needs the role', async () => {
+    const app = await renderApp({rows: [buildRow()]});
+    await performAction(() =>
+      app.phone.changeSystemSettings({isRoleHeld: false}),
+    );
+    await runRowAction('delete');
+    expect(
+      await screen.findByText(/Make Textward your SMS app/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('delete of a thread with messages outside the tab', () => {
+  async function requestDeletion() {
+    const app = await renderApp({
+      rows: [buildRow({body: BODIES.suspicious}), buildRow({date: START_TIME})],
+    });
+    await pressControl('tab', /^Suspicious/);
+    await runRowAction('delete', /account is blocked/);
+    return app;
+  }
+
+  test('states how many messages it removes', async () => {
+    await requestDeletion();
+    expect(
+      screen.getByText(/All 2 messages will be deleted/),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the thread on Cancel', async () => {
+    const app = await requestDeletion();
+    await pressButton('Cancel');
+    expect(await listBodies(app)).toHaveLength(2);
+  });
+
+  test('removes the whole thread on confirmation', async () => {
+    const app = await requestDeletion();
+    await pressButton('Delete');
+    expect(await listBodies(app)).toEqual([]);
+  });
+});

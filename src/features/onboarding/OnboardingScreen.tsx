@@ -1,0 +1,100 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
+import {Screen} from '../../shared/components/Screen';
+import {spacing} from '../../shared/theme/tokens';
+import {AccessBanner} from '../common/AccessBanner';
+import {useServices} from '../common/ServicesContext';
+import {useDeviceState} from '../common/useDeviceState';
+import {useRunAction} from '../common/useRunAction';
+import {FeatureRow} from './FeatureRow';
+import {LimitationsDialog} from './LimitationsDialog';
+import {OnboardingIllustration} from './OnboardingIllustration';
+
+const FEATURES = [
+  {name: 'role', icon: Inbox},
+  {name: 'privacy', icon: Smartphone},
+  {name: 'disclaimer', icon: Eye},
+] as const;
+
+export function OnboardingScreen() {
+  const {t} = useTranslation();
+  const {device, settings} = useServices();
+  const runAction = useRunAction();
+  const isRoleAvailable = useDeviceState(state => state.isRoleAvailable);
+  const [isBusy, setIsBusy] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  // A refusal also ends Onboarding: the Inbox then opens read-only and offers the role again.
+  async function completeOnboarding() {
+    setIsBusy(true);
+    try {
+      if (isRoleAvailable) {
+        await device.becomeDefaultApp();
+      }
+      await settings.update({isOnboarded: true});
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      {!isRoleAvailable && <AccessBanner style={styles.banner} />}
+      <Button
+        size="large"
+        label={t(
+          isRoleAvailable ? 'onboarding.becomeDefault' : 'onboarding.continue',
+        )}
+        isBusy={isBusy}
+        onPress={() => runAction('completeOnboarding', completeOnboarding)}
+      />
+      <Button
+        variant="text"
+        label={t('onboarding.limitations.open')}
+        onPress={() => setIsDialogVisible(true)}
+      />
+    </View>
+  );
+
+  return (
+    <Screen isScrollable footer={footer}>
+      <View style={styles.illustration}>
+        <OnboardingIllustration />
+      </View>
+      <View style={styles.features}>
+        <AppText role="heading" variant="display">
+          {t('onboarding.title')}
+        </AppText>
+        {FEATURES.map(({name, icon}) => (
+          <FeatureRow
+            key={name}
+            icon={icon}
+            title={t(`onboarding.features.${name}.title`)}
+            detail={t(`onboarding.features.${name}.detail`)}
+          />
+        ))}
+      </View>
+      <LimitationsDialog
+        isVisible={isDialogVisible}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: {paddingTop: spacing.md, paddingBottom: spacing.xl},
+  features: {gap: spacing.lg, paddingHorizontal: spacing.xs},
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  banner: {marginBottom: spacing.sm},
+});

@@ -1,0 +1,67 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {ComposeScreen} from '../features/compose/ComposeScreen';
+import {ConversationScreen} from '../features/conversation/ConversationScreen';
+import {ArchivedScreen} from '../features/inbox/ArchivedScreen';
+import {InboxScreen} from '../features/inbox/InboxScreen';
+import {MessageDetailScreen} from '../features/message-detail/MessageDetailScreen';
+import {ImportScreen} from '../features/onboarding/ImportScreen';
+import {OnboardingScreen} from '../features/onboarding/OnboardingScreen';
+import {OtpHubScreen} from '../features/otp-hub/OtpHubScreen';
+import {SettingsScreen} from '../features/settings/SettingsScreen';
+import {navigationRef} from './navigationRef';
+import type {RootStackParamList} from './routes';
+import {useLaunchRequests} from './useLaunchRequests';
+import {useNavigationTheme} from './useNavigationTheme';
+import {useSetupStep} from './useSetupStep';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const {step, completeSetup} = useSetupStep();
+  const [isReady, setIsReady] = useState(false);
+  useLaunchRequests(isReady && step === 'complete');
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsReady(true)}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {step === 'onboarding' && (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        {step === 'import' && (
+          <Stack.Screen name="Import" options={{animation: 'fade'}}>
+            {() => <ImportScreen onOpenInbox={completeSetup} />}
+          </Stack.Screen>
+        )}
+        {step === 'complete' && (
+          <>
+            <Stack.Screen
+              name="Inbox"
+              component={InboxScreen}
+              options={{animation: 'fade'}}
+            />
+            <Stack.Screen name="Archived" component={ArchivedScreen} />
+            <Stack.Screen
+              name="Conversation"
+              component={ConversationScreen}
+              getId={({params}) => params.threadId}
+            />
+            <Stack.Screen name="Compose" component={ComposeScreen} />
+            <Stack.Screen name="OtpHub" component={OtpHubScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="MessageDetail"
+              component={MessageDetailScreen}
+              options={{presentation: 'transparentModal', animation: 'none'}}
+            />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

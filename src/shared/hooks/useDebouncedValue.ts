@@ -1,0 +1,11 @@
+import {useEffect, useState} from 'react';
+
+/** Returns the initial `value` at once, and a later one after it is unchanged for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeout);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
