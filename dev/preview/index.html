@@ -12,7 +12,9 @@
       <div class="phone-screen" data-testid="phone-screen">
         <!-- The frame gives the app its own window, so dimensions and modals match the phone. -->
         <iframe src="./app.html" title="Textward"></iframe>
-        <div id="system-ui"></div>
+        <div id="system-ui">
+          <p class="system-overlay hint">Starting the phone…</p>
+        </div>
       </div>
     </main>
     <aside id="panel" aria-label="Phone controls"></aside>
