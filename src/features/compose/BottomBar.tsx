@@ -1,19 +1,24 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Theme} from '../../shared/theme/theme';
 import {spacing} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
 
-/** The `edges` of a `Screen` whose footer is a `BottomBar`, which insets the bottom itself. */
-export const SCREEN_EDGES_ABOVE_BAR = ['top', 'left', 'right'] as const;
-
+/** A `Screen` footer. Its colour extends into the bottom inset without adding height above the keyboard. */
 export function BottomBar({children}: {children: ReactNode}) {
+  const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   return (
-    <SafeAreaView edges={['bottom']} style={styles.bar}>
+    <View style={styles.bar}>
       {children}
-    </SafeAreaView>
+      <View
+        style={[
+          styles.insetFill,
+          {height: insets.bottom, bottom: -insets.bottom},
+        ]}
+      />
+    </View>
   );
 }
 
@@ -24,6 +29,12 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: spacing.sm,
       borderTopWidth: 1,
       borderTopColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    insetFill: {
+      position: 'absolute',
+      start: 0,
+      end: 0,
       backgroundColor: colors.surface,
     },
   });

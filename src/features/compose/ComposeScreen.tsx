@@ -9,7 +9,6 @@ import {TextField} from '../../shared/components/TextField';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
-import {SCREEN_EDGES_ABOVE_BAR} from './BottomBar';
 import {ComposeBar} from './ComposeBar';
 import {DiscardGuard} from './DiscardGuard';
 import {RecipientSuggestions} from './RecipientSuggestions';
@@ -58,7 +57,6 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
 
   return (
     <Screen
-      edges={SCREEN_EDGES_ABOVE_BAR}
       header={
         <ScreenHeader
           title={t('compose.title')}
@@ -105,9 +103,7 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
           />
         </>
       )}
-      <DiscardGuard
-        hasUnsentText={sentThreadId === null && body.trim() !== ''}
-      />
+      <DiscardGuard hasUnsentText={body.trim() !== ''} />
     </Screen>
   );
 }

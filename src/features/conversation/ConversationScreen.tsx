@@ -8,7 +8,6 @@ import {LoadingState} from '../../shared/components/LoadingState';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {useServices} from '../common/ServicesContext';
-import {SCREEN_EDGES_ABOVE_BAR} from '../compose/BottomBar';
 import {ConversationFooter} from './ConversationFooter';
 import {ConversationHeader} from './ConversationHeader';
 import {EmptyConversation} from './EmptyConversation';
@@ -59,7 +58,6 @@ function Conversation({
   useVisibleThread(thread);
   return (
     <Screen
-      edges={SCREEN_EDGES_ABOVE_BAR}
       header={<ConversationHeader thread={thread} />}
       footer={
         <ConversationFooter

@@ -6,7 +6,12 @@ import {
   useState,
   type Ref,
 } from 'react';
-import {StyleSheet, type NativeScrollEvent} from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+} from 'react-native';
 import type {Cursor} from '../../database/paging';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
@@ -40,6 +45,22 @@ interface MessageListProps {
   ref: Ref<MessageListHandle>;
 }
 
+interface LoadedMessageListProps extends Omit<
+  MessageListProps,
+  'threadId' | 'anchor'
+> {
+  messages: ReturnType<typeof useThreadMessages>;
+}
+
+/** Returns undefined for the newest message, where the list opens anyway and needs no highlight. */
+function findTargetIndex(
+  rows: MessageRowData[],
+  messageId?: string,
+): number | undefined {
+  const index = rows.findIndex(row => row.message.id === messageId);
+  return index >= 0 && index < rows.length - 1 ? index : undefined;
+}
+
 function isNearEnd(event: NativeScrollEvent): boolean {
   const viewportHeight = event.layoutMeasurement.height;
   const distance =
@@ -47,21 +68,37 @@ function isNearEnd(event: NativeScrollEvent): boolean {
   return distance <= FOLLOW_THRESHOLD * viewportHeight;
 }
 
-export function MessageList({
-  threadId,
+export function MessageList({threadId, anchor, ...props}: MessageListProps) {
+  const messages = useThreadMessages(threadId, anchor);
+  if (messages.isPending) {
+    return <LoadingState />;
+  }
+  if (messages.isError) {
+    return <ErrorState onRetry={messages.retry} />;
+  }
+  if (messages.rows.length === 0) {
+    return <EmptyConversation />;
+  }
+  return <LoadedMessageList {...props} messages={messages} />;
+}
+
+function LoadedMessageList({
+  messages: {rows, hasNewerPage, loadOlderPage, loadNewerPage},
   isGroup,
-  anchor,
   targetMessageId,
   onReopenAtEnd,
   ref,
-}: MessageListProps) {
+}: LoadedMessageListProps) {
   const {clock} = useServices();
   const now = useNow(DAY_LABEL_INTERVAL_MS);
   const {openLink, linkDialog} = useLinkOpener();
-  const {rows, hasNewerPage, ...query} = useThreadMessages(threadId, anchor);
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const heightRef = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const [isHighlighting, setIsHighlighting] = useState(true);
+  const [initialIndex] = useState(() => findTargetIndex(rows, targetMessageId));
+  const [isHighlighting, setIsHighlighting] = useState(
+    initialIndex !== undefined,
+  );
 
   useEffect(
     () => clock.setTimer(() => setIsHighlighting(false), HIGHLIGHT_DURATION_MS),
@@ -77,22 +114,17 @@ export function MessageList({
   }
   useImperativeHandle(ref, () => ({showNewest}));
 
-  if (query.isPending) {
-    return <LoadingState />;
+  /** Keeps the newest message in view when the keyboard or the compose bar shrinks the list. */
+  function handleLayout(event: LayoutChangeEvent): void {
+    const {height} = event.nativeEvent.layout;
+    if (height < heightRef.current && isAtEnd && !hasNewerPage) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+    heightRef.current = height;
   }
-  if (query.isError) {
-    return <ErrorState onRetry={query.retry} />;
-  }
-  if (rows.length === 0) {
-    return <EmptyConversation />;
-  }
-
-  const targetIndex = rows.findIndex(row => row.message.id === targetMessageId);
-  // The newest message is where a conversation normally opens, so it is not highlighted.
-  const opensAtTarget = targetIndex >= 0 && targetIndex < rows.length - 1;
 
   return (
-    <>
+    <View style={styles.container} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -100,7 +132,7 @@ export function MessageList({
         getItemType={({message}) =>
           message.direction === 'out' ? 'out' : message.displayedCategory
         }
-        renderItem={({item, index}) => (
+        renderItem={({item}) => (
           <MessageRow
             message={item.message}
             dayLabel={
@@ -112,21 +144,21 @@ export function MessageList({
             joinsNext={item.joinsNext}
             isGroup={isGroup}
             isHighlighted={
-              isHighlighting && opensAtTarget && index === targetIndex
+              isHighlighting && item.message.id === targetMessageId
             }
             onOpenLink={openLink}
           />
         )}
-        initialScrollIndex={opensAtTarget ? targetIndex : undefined}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewerPage
             ? undefined
             : FOLLOW_THRESHOLD,
         }}
-        onStartReached={query.loadOlderPage}
+        onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
-        onEndReached={query.loadNewerPage}
+        onEndReached={loadNewerPage}
         onEndReachedThreshold={1}
         onScroll={event => setIsAtEnd(isNearEnd(event.nativeEvent))}
         keyboardShouldPersistTaps="handled"
@@ -136,8 +168,11 @@ export function MessageList({
         <JumpToNewestButton onPress={showNewest} />
       )}
       {linkDialog}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({content: {paddingBottom: spacing.sm}});
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  content: {paddingBottom: spacing.sm},
+});

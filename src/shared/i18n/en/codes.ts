@@ -22,7 +22,7 @@ export const codes = {
     estimate: 'About {{count}} min left',
   },
   guidance: {
-    general: 'Keep this code to yourself.',
+    general: 'Never share it by call or text.',
     delivery: 'Give it only to the courier at your door.',
     warned: 'This code came with warning signs. Don’t share it.',
     doNotShare: {

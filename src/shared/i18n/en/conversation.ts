@@ -43,7 +43,7 @@ export const conversation = {
   },
   link: {
     title: 'Open this link?',
-    web: 'This message has warning signs. The link goes to:',
+    web: 'This message has warning signs. The link takes you to this site:',
     email: 'This message has warning signs. The link starts an email to:',
     advice: 'Don’t enter a password, code or card number unless you trust it.',
     confirm: 'Open anyway',

@@ -1,0 +1,32 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import type {
+  TestApp,
+  TestAppOptions,
+} from '../../../../dev/testing/createTestApp';
+import {ADDRESSES} from '../../../../dev/testing/factories';
+import {
+  navigateTo,
+  performAction,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+
+export async function openConversation(
+  options: TestAppOptions,
+  threadId = ADDRESSES.friend,
+): Promise<TestApp> {
+  const app = await renderApp(options);
+  await navigateTo('Conversation', {threadId});
+  await screen.findAllByRole('button', {name: /Show details$/});
+  return app;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, {name});
+  await performAction(() => fireEvent.press(control));
+}
+
+export function typeText(label: string, text: string): Promise<void> {
+  return performAction(() =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}

@@ -1,0 +1,87 @@
+import {screen} from '@testing-library/react-native';
+import {BODIES, buildRow} from '../../../../dev/testing/factories';
+import {listMessages} from '../../../../dev/testing/queries';
+import {navigateTo, renderApp} from '../../../../dev/testing/renderApp';
+import {pressControl} from '../../conversation/__tests__/openConversation';
+
+async function openDetail(fields: Parameters<typeof buildRow>[0]) {
+  const app = await renderApp({rows: [buildRow(fields)]});
+  const [message] = await listMessages(app);
+  await navigateTo('MessageDetail', {messageId: message.id});
+  return app;
+}
+
+it('shows the confidence', async () => {
+  await openDetail({body: BODIES.suspicious});
+  expect(
+    await screen.findByRole('progressbar', {name: 'Confidence'}),
+  ).toHaveAccessibilityValue({now: 70});
+});
+
+it('quotes the evidence of a reason', async () => {
+  await openDetail({body: BODIES.suspicious});
+  expect(await screen.findByText('“pay now”')).toBeOnTheScreen();
+});
+
+it('lists risky links', async () => {
+  await openDetail({body: BODIES.suspicious});
+  expect(await screen.findByText('bit.ly/restore-4u')).toBeOnTheScreen();
+});
+
+it('names the host that a risky link disguises', async () => {
+  await openDetail({body: 'Sign in: http://bank.example@203.0.113.9/login'});
+  expect(await screen.findByText('Goes to 203.0.113.9')).toBeOnTheScreen();
+});
+
+it.each(['suspicious', 'review'] as const)(
+  'shows the disclaimer for %s',
+  async category => {
+    await openDetail({body: BODIES[category]});
+    expect(await screen.findByText(/^Textward can be wrong/)).toBeOnTheScreen();
+  },
+);
+
+it('says what safe means', async () => {
+  await openDetail({body: BODIES.safe});
+  expect(await screen.findByText('No warning signs found')).toBeOnTheScreen();
+});
+
+it('gives sharing guidance with a code', async () => {
+  await openDetail({body: BODIES.otp});
+  expect(
+    await screen.findByText('Never share it by call or text.'),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['Mark safe', BODIES.suspicious, 'Safe'],
+  ['Mark suspicious', BODIES.safe, 'Suspicious'],
+])('replaces the verdict on %s', async (action, body, verdict) => {
+  await openDetail({body});
+  await pressControl(action);
+  expect(await screen.findByRole('heading', {name: verdict})).toBeOnTheScreen();
+});
+
+it('undoes an override', async () => {
+  const app = await openDetail({body: BODIES.suspicious});
+  await pressControl('Mark safe');
+  await pressControl('Undo your mark');
+  expect(await listMessages(app)).toMatchObject([
+    {displayedCategory: 'suspicious'},
+  ]);
+});
+
+it('shows the status of an outgoing message', async () => {
+  await openDetail({box: 'sent', isDelivered: true});
+  expect(
+    await screen.findByRole('heading', {name: 'Delivered'}),
+  ).toBeOnTheScreen();
+});
+
+it('says so when the message is gone', async () => {
+  await renderApp();
+  await navigateTo('MessageDetail', {messageId: '404'});
+  expect(
+    await screen.findByText('This message has been deleted.'),
+  ).toBeOnTheScreen();
+});
