@@ -7,7 +7,7 @@ export const OTP_PURPOSES = [
   'login',
   'payment',
   'account_change',
-  'sign_up',
+  'signup',
   'delivery',
   'unknown',
 ] as const;

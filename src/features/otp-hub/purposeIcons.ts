@@ -11,7 +11,7 @@ export const PURPOSE_ICONS: Record<OtpPurpose, LucideIcon> = {
   login: LogIn,
   payment: CreditCard,
   account_change: UserCog,
-  sign_up: UserPlus,
+  signup: UserPlus,
   delivery: Package,
   unknown: KeyRound,
 };

@@ -29,7 +29,7 @@ export const codes = {
       login: 'Login code. Do not share it.',
       payment: 'Payment code. Do not share it.',
       account_change: 'Account change code. Do not share it.',
-      sign_up: 'Sign-up code. Do not share it.',
+      signup: 'Sign-up code. Do not share it.',
       unknown: 'Do not share this code with anyone.',
     },
   },

@@ -9,7 +9,7 @@ export const verdict = {
     login: 'Login',
     payment: 'Payment',
     account_change: 'Account change',
-    sign_up: 'Sign-up',
+    signup: 'Sign-up',
     delivery: 'Delivery',
     unknown: 'Verification',
   },
