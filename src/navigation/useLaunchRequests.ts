@@ -19,12 +19,12 @@ function openConversation(params: RootStackParamList['Conversation']): void {
     return;
   }
   const state = navigationRef.getRootState();
+  if (state === undefined) {
+    throw new Error('openConversation requires a mounted navigator');
+  }
+  const routes = [...state.routes.slice(0, 1), {name: 'Conversation', params}];
   navigationRef.dispatch({
-    ...CommonActions.reset({
-      ...state,
-      index: 1,
-      routes: [...state.routes.slice(0, 1), {name: 'Conversation', params}],
-    }),
+    ...CommonActions.reset({...state, index: 1, routes}),
     target: state.key,
   });
 }

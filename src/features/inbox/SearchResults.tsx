@@ -1,6 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -58,6 +59,12 @@ export function SearchResults({query}: {query: string}) {
     ...buildSection('messages', messages.items),
   ];
 
+  // A new query starts at the top of its results.
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [debouncedQuery]);
+
   function retry() {
     void senders.refetch();
     messages.retry();
@@ -80,8 +87,7 @@ export function SearchResults({query}: {query: string}) {
   }
   return (
     <FlashList
-      // A new query starts at the top of its results.
-      key={debouncedQuery}
+      ref={listRef}
       data={items}
       keyExtractor={({section, summary}) =>
         `${section}:${summary?.message.id ?? 'heading'}`

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
 import {Avatar} from '../../shared/components/Avatar';
 import {Card} from '../../shared/components/Card';
@@ -17,9 +17,14 @@ const EXAMPLE_CODE = '482913';
 const TILE_SIZE = 40;
 const STAGGER_MS = 120;
 
+/** In a shorter window, all three cards would push the disclaimer out of view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 740;
+
 export function OnboardingIllustration() {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  const isFullSize = height / fontScale >= MIN_FULL_SIZE_WINDOW_HEIGHT;
   const contactName = t('onboarding.illustration.contactName');
   return (
     <Hero>
@@ -35,30 +40,34 @@ export function OnboardingIllustration() {
             <Copy size={20} color={colors.primary} />
           </Card>
         </FadeInView>
-        <FadeInView delayMs={STAGGER_MS}>
-          <Card style={[styles.card, styles.scamCard]}>
-            <IconTile
-              icon={CATEGORY_ICONS.suspicious}
-              tone="suspicious"
-              size={TILE_SIZE}
-              shape="circle"
-            />
-            <Caption
-              title={t('onboarding.illustration.scamTitle')}
-              detail={t('onboarding.illustration.scamDetail')}
-            />
-          </Card>
-        </FadeInView>
-        <FadeInView delayMs={2 * STAGGER_MS}>
-          <Card style={[styles.card, styles.safeCard]}>
-            <Avatar name={contactName} tone="safe" size={TILE_SIZE} />
-            <Caption
-              title={contactName}
-              detail={t('onboarding.illustration.contactMessage')}
-            />
-            <CategoryChip category="safe" />
-          </Card>
-        </FadeInView>
+        {isFullSize && (
+          <>
+            <FadeInView delayMs={STAGGER_MS}>
+              <Card style={[styles.card, styles.scamCard]}>
+                <IconTile
+                  icon={CATEGORY_ICONS.suspicious}
+                  tone="suspicious"
+                  size={TILE_SIZE}
+                  shape="circle"
+                />
+                <Caption
+                  title={t('onboarding.illustration.scamTitle')}
+                  detail={t('onboarding.illustration.scamDetail')}
+                />
+              </Card>
+            </FadeInView>
+            <FadeInView delayMs={2 * STAGGER_MS}>
+              <Card style={[styles.card, styles.safeCard]}>
+                <Avatar name={contactName} tone="safe" size={TILE_SIZE} />
+                <Caption
+                  title={contactName}
+                  detail={t('onboarding.illustration.contactMessage')}
+                />
+                <CategoryChip category="safe" />
+              </Card>
+            </FadeInView>
+          </>
+        )}
       </View>
     </Hero>
   );

@@ -13,7 +13,7 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
-  /** Shown before `action`. */
+  /** Shown before `action`; both then get their own row. */
   secondaryAction?: Action;
   style?: StyleProp<ViewStyle>;
 }
@@ -33,7 +33,7 @@ export function Banner({
     <View
       aria-live="polite"
       style={[styles.banner, {backgroundColor: container}, style]}>
-      <View style={styles.message}>
+      <View style={[styles.message, secondaryAction && styles.fullRow]}>
         <Icon size={20} color={color} />
         <AppText variant="detail" style={styles.text}>
           {text}
@@ -77,6 +77,12 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: spacing.md,
     paddingEnd: spacing.xs,
+  },
+  fullRow: {
+    flexBasis: '100%',
+    minHeight: 0,
+    paddingBottom: 0,
+    paddingEnd: spacing.md,
   },
   text: {flex: 1},
   actions: {

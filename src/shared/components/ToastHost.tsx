@@ -8,8 +8,8 @@ import {useStyles} from '../theme/useStyles';
 import {Banner} from './Banner';
 import {TOAST_TYPE, type ToastContent} from './showToast';
 
-/** Exceeds the height of the tab bar and of the compose bar. */
-const BOTTOM_BAR_CLEARANCE = 88;
+/** Clears the compose bar, and the tab bar with the floating button above it. */
+const BOTTOM_BAR_CLEARANCE = 152;
 
 const toastConfig = {
   [TOAST_TYPE]: ({isVisible, props, hide}: ToastConfigParams<ToastContent>) =>

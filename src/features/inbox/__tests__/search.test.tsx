@@ -51,7 +51,7 @@ test('includes archived threads and marks them', async () => {
   );
   await typeQuery('rouge');
   expect(
-    await screen.findByRole('button', {name: /Archived, Meet at/}),
+    await screen.findByRole('button', {name: /Archived, .*Café Rouge/}),
   ).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ export const settings = {
   codes: 'Codes',
   clipboardAutoClear: {
     title: 'Clear copied codes',
-    detail: 'Empties the clipboard after 60 seconds',
+    detail: '60 seconds after you copy one',
     note: 'While you’re in another app, Textward can’t see the clipboard, so this may also erase something you copied after the code.',
   },
 } as const;
