@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import {extractOtpCode} from '../../otp/extractOtpCode';
+import {foldText} from '../../text/foldText';
+import {maskCodes} from '../maskCodes';
+import {codeMessageArbitrary, PROPERTY_OPTIONS} from './arbitraries';
+
+test.each([
+  ['Your code is 482913', 'Your code is 000000'],
+  ['Your code is 482 913', 'Your code is 000 000'],
+  ['G-482913 is your verification code', 'G-000000 is your verification code'],
+  ['Your OTP is ४८२९१३', 'Your OTP is 000000'],
+  ['Your passcode is HX4R9P', 'Your passcode is AA0A0A'],
+  ['Your verification code is: WKZRTB', 'Your verification code is: AAAAAA'],
+  ['Your OTP is 482913.Do not share it', 'Your OTP is 000000.Do not share it'],
+  ['Sign in\n@example.com #482913', 'Sign in\n@example.com #000000'],
+])('masks %j and keeps it a code message', (text, expectedText) => {
+  const maskedText = maskCodes(text, extractOtpCode(text));
+
+  expect(maskedText).toBe(expectedText);
+  expect(extractOtpCode(maskedText)).not.toBeNull();
+});
+
+test.each([
+  ['Door 7731, locker 55 12', 'Door 0000, locker 00 00'],
+  ['Use k3Jd9x or X7K-9QP', 'Use a0Aa0a or A0A-0AA'],
+  ['Paid Rs5000', 'Paid Rs0000'],
+  ['https://shop2024.example/t/7731', 'https://shop2024.example/t/0000'],
+  [
+    'https://example.com/?key=f3a9c2e1b7d4',
+    'https://example.com/?key=a0a0a0a0a0a0',
+  ],
+  ['https://7731@example.com', 'https://0000@example.com'],
+])('masks the undetected token in %j', (text, expectedText) => {
+  expect(maskCodes(text, null)).toBe(expectedText);
+});
+
+test.each([
+  'See you at 6:30 on 12/03',
+  'Pay within 24hours or be BLOCKED',
+  'Open http://203.0.113.9:8080/login',
+  'Open paypa1.com',
+])('leaves %j unchanged', text => {
+  expect(maskCodes(text, null)).toBe(text);
+});
+
+test('leaves the code in no spelling', () => {
+  fc.assert(
+    fc.property(codeMessageArbitrary, ({text, code}) => {
+      const characters = foldText(maskCodes(text, code)).replace(
+        /[^a-z\d]/g,
+        '',
+      );
+      expect(characters).not.toContain(code.toLowerCase());
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('keeps the length of the text', () => {
+  fc.assert(
+    fc.property(codeMessageArbitrary, ({text, code}) => {
+      expect(maskCodes(text, code)).toHaveLength(text.length);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
