@@ -1,6 +1,11 @@
 const reactNativePreset = require('@react-native/jest-preset');
 
-const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'];
+const roots = [
+  '<rootDir>/src',
+  '<rootDir>/dev',
+  '<rootDir>/scripts',
+  '<rootDir>/functions/src',
+];
 
 /** Name prefixes of packages that publish ES modules or untranspiled source. */
 const untranspiledPackages = [
@@ -14,15 +19,27 @@ const untranspiledPackages = [
   'standard-navigation',
 ];
 
+const nodeOptions = {
+  testEnvironment: 'node',
+  // jose publishes only ES modules.
+  transform: {'\\.ts$|node_modules/jose/.+\\.js$': '@swc/jest'},
+  transformIgnorePatterns: ['node_modules/(?!jose/)'],
+};
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
     {
       displayName: 'logic',
       roots,
-      testMatch: ['**/*.test.ts'],
-      testEnvironment: 'node',
-      transform: {'\\.ts$': '@swc/jest'},
+      testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'],
+      ...nodeOptions,
+    },
+    {
+      displayName: 'backend',
+      roots,
+      testMatch: ['**/*.emulator.test.ts'],
+      ...nodeOptions,
     },
     {
       displayName: 'screens',

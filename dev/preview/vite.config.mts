@@ -18,6 +18,7 @@ export default defineConfig(({command}) => {
     root,
     define,
     clearScreen: false,
+    envPrefix: 'EMULATOR_',
     // Servers that run side by side each need their own port and cache.
     cacheDir:
       process.env.PREVIEW_CACHE_DIRECTORY ??
