@@ -93,7 +93,6 @@ export function createSender(
       }
       const cutoffTime = clock.now() - timeoutMs;
       store
-        .getTable('sms')
         .getRows()
         .filter(row => row.box === 'outbox')
         .filter(row => (attemptTimes.get(row) ?? -Infinity) <= cutoffTime)
