@@ -1,0 +1,15 @@
+/** Returns the distinct matches of `pattern`, each as its capture groups joined by `separator`. */
+export function findCaptures(
+  source: string,
+  pattern: RegExp,
+  separator = '',
+): string[] {
+  const captures = [...source.matchAll(pattern)].map(match =>
+    match.slice(1).join(separator),
+  );
+  return [...new Set(captures)];
+}
+
+export function listMissing(expected: string[], actual: string[]): string[] {
+  return expected.filter(value => !actual.includes(value));
+}
