@@ -5,6 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {QueryProvider} from './features/common/QueryProvider';
 import {ServicesContext} from './features/common/ServicesContext';
+import {ErrorBoundary} from './features/startup/ErrorBoundary';
 import {StartupGate} from './features/startup/StartupGate';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/createServices';
@@ -26,7 +27,12 @@ export function App({services}: {services: Services}) {
               <QueryProvider>
                 <ThemedStatusBar />
                 <StartupGate>
-                  <RootNavigator />
+                  <ErrorBoundary
+                    onError={error =>
+                      void services.diagnostics.recordCrash(error, false)
+                    }>
+                    <RootNavigator />
+                  </ErrorBoundary>
                 </StartupGate>
                 <ToastHost />
               </QueryProvider>

@@ -1,13 +1,28 @@
 // Entry point of the Android debug build, selected in MainApplication.kt.
 import '../../src/polyfills';
 import {createDeviceAdapters} from '../../src/native/device/createDeviceAdapters';
+import {installCrashHandler} from '../../src/native/device/installCrashHandler';
+import {createLazyBackend} from '../../src/native/firebase/createLazyBackend';
 import {registerHeadlessTasks, registerRootComponent} from '../../src/registerApp';
 import {createServices} from '../../src/services/createServices';
+import {getEmulatorConfig} from '../backend/emulatorConfig';
+import {createFakeBilling} from '../billing.fake';
 import {closeStaleConnection} from './closeStaleConnection';
 
 closeStaleConnection();
 
-const services = createServices(createDeviceAdapters());
+const adapters = createDeviceAdapters();
+const services = createServices({
+  ...adapters,
+  // The phone reaches the emulators' ports through `adb reverse`.
+  backend: createLazyBackend(async () => {
+    const {authPersistence} = await import('../../src/native/device/authPersistence');
+    const {createEmulatorBackend} = await import('../createEmulatorBackend');
+    return createEmulatorBackend(getEmulatorConfig(), authPersistence);
+  }),
+  billing: createFakeBilling(adapters).adapter,
+});
 
+installCrashHandler(ErrorUtils, services.diagnostics.recordCrash);
 registerHeadlessTasks(services);
 registerRootComponent(services);

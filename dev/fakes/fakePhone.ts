@@ -43,7 +43,7 @@ interface FakePhoneOptions {
   snapshot?: Partial<PhoneSnapshot>;
 }
 
-/** Creates every adapter except `sql`, and the controls that simulate the phone around the app. */
+/** Creates every adapter except `sql`, `backend` and `billing`, and the controls that simulate the phone around the app. */
 export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
   let revision = 0;
   const changes = createEmitter();
@@ -112,7 +112,7 @@ export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
     onLaunchRequest: createNativeEvent(launcher.requests),
   };
 
-  const adapters: Omit<Adapters, 'sql'> = {
+  const adapters: Omit<Adapters, 'sql' | 'backend' | 'billing'> = {
     sms,
     clock,
     storage: storage.adapter,

@@ -3,11 +3,13 @@ import type {DeviceContact} from '../../src/native/adapters';
 import type {DeviceState} from '../../src/native/NativeTextwardSms';
 import {createServices} from '../../src/services/createServices';
 import {createHeadlessTasks} from '../../src/services/headlessTasks';
+import {createFakeBilling} from '../billing.fake';
 import {createManualClock} from '../fakes/clocks';
 import {ALL_ACCESS_GRANTED} from '../fakes/device';
 import {createFakePhone} from '../fakes/fakePhone';
 import type {StoreRowInput} from '../fakes/systemStore';
 import {START_TIME} from './factories';
+import {createFakeBackend} from './fakeBackend';
 import {createSqliteDriver} from './sqliteDriver';
 
 interface LaunchOptions {
@@ -25,6 +27,8 @@ export interface TestAppOptions extends LaunchOptions {
    * false, the app is a fresh install whose system prompts are all accepted.
    */
   isOnboarded?: boolean;
+  /** When false (the default), the build has no backend configuration. */
+  hasBackend?: boolean;
   /** Defaults to an in-memory database. */
   databasePath?: string;
 }
@@ -38,6 +42,7 @@ export async function createTestApp({
   deviceState,
   isOnboarded = true,
   hasUi = true,
+  hasBackend = false,
   databasePath,
 }: TestAppOptions = {}) {
   const clock = createManualClock(START_TIME);
@@ -55,7 +60,16 @@ export async function createTestApp({
     contacts: true,
     notifications: true,
   });
-  let services = createServices({...phone.adapters, sql});
+  const backend = createFakeBackend(clock);
+  const billing = createFakeBilling(phone.adapters);
+  const createProcessServices = () =>
+    createServices({
+      ...phone.adapters,
+      sql,
+      backend: hasBackend ? backend.adapter : null,
+      billing: billing.adapter,
+    });
+  let services = createProcessServices();
 
   /** The fakes and the driver settle in microtasks, so one macrotask drains all running work. */
   async function waitUntilIdle(): Promise<void> {
@@ -81,7 +95,7 @@ export async function createTestApp({
     phone.detachApp();
     // Cancels the timers. The result never settles when work was cut off in a query.
     void services.work.abort();
-    services = createServices({...phone.adapters, sql});
+    services = createProcessServices();
     await startProcess(options);
   }
 
@@ -97,6 +111,8 @@ export async function createTestApp({
     phone,
     clock,
     sql,
+    backend,
+    billing,
     /** The services of the current process; `relaunch` replaces them. */
     get services() {
       return services;

@@ -19,6 +19,10 @@ export class AppPage {
     return this.frame.getByText(text, {exact: true}).filter({visible: true});
   }
 
+  getControl(role: 'switch' | 'radio' | 'textbox', name: string): Locator {
+    return this.frame.getByRole(role, {name});
+  }
+
   getTab(name: TabName): Locator {
     return this.frame.getByRole('tab', {name: new RegExp(`^${name},`)});
   }
@@ -26,5 +30,34 @@ export class AppPage {
   /** Returns the inbox row whose preview contains `previewText`. */
   getThreadRow(previewText: string): Locator {
     return this.frame.getByRole('button', {name: previewText});
+  }
+
+  /** Opens, from the Inbox, the detail of the thread's newest message. */
+  async openDetail(previewText: string): Promise<void> {
+    await this.getThreadRow(previewText).click();
+    await this.getButton(/Show details$/)
+      .last()
+      .click();
+    await this.getButton('Mark safe').waitFor();
+  }
+
+  /** Opens the paywall from the Inbox. */
+  async openPaywall(): Promise<void> {
+    await this.getButton('Settings').click();
+    await this.getButton(/^Subscription/).click();
+  }
+
+  /** Returns from the paywall of a trial or Pro user to the Inbox. */
+  async closePaywall(): Promise<void> {
+    await this.getButton('Done').click();
+    await this.getButton('Back').click();
+  }
+
+  /** Starts the trial, with cloud checks on, and returns to the Inbox. */
+  async startTrial(): Promise<void> {
+    await this.openPaywall();
+    await this.getButton('Start 14-day trial').click();
+    await this.getText('Trial: 14 days left').waitFor();
+    await this.closePaywall();
   }
 }

@@ -16,6 +16,27 @@ export class PanelPage {
     await this.root.getByRole('button', {name, exact: true}).click();
   }
 
+  async setOnline(isOnline: boolean): Promise<void> {
+    await this.root.getByRole('switch', {name: 'Online'}).setChecked(isOnline);
+  }
+
+  async setBackend(label: 'Works' | 'Returns errors'): Promise<void> {
+    await this.root.getByLabel('The backend').selectOption({label});
+  }
+
+  /** Moves the start of the trial in the emulator's record. */
+  async backdateTrial(dayCount: 13 | 15): Promise<void> {
+    await this.pressButton(`Trial began ${dayCount} days ago`);
+    await this.root.getByText('Relaunch to see it').waitFor();
+  }
+
+  async relaunchApp(): Promise<void> {
+    await Promise.all([
+      this.root.page().waitForEvent('load'),
+      this.pressButton('Relaunch'),
+    ]);
+  }
+
   async receiveText(address: string, body: string): Promise<void> {
     await this.root.getByLabel('From', {exact: true}).fill(address);
     await this.root.getByLabel('Text', {exact: true}).fill(body);

@@ -79,6 +79,57 @@ export interface Logger {
   logError(operation: string, error: unknown): void;
 }
 
+export interface BackendRequest {
+  functionName: string;
+  idToken: string;
+  body: object;
+  signal: AbortSignal;
+}
+
+export interface BackendResponse {
+  status: number;
+  /** Parsed when it is JSON, else the raw text. */
+  body: unknown;
+}
+
+/** The connection to Firebase. Every method but `signIn` requires a signed-in account. */
+export interface BackendAdapter {
+  /** Restores the stored anonymous account, or creates one. Resolves to its uid. */
+  signIn(): Promise<string>;
+  getIdToken(shouldRefresh: boolean): Promise<string>;
+  /** Resolves for every HTTP status, and rejects when no response arrives. */
+  post(request: BackendRequest): Promise<BackendResponse>;
+  /** Reads the account's entitlement document, or null when it has none. */
+  readEntitlement(): Promise<unknown>;
+}
+
+export interface Offer {
+  /** The yearly price, formatted by the store. */
+  price: string;
+  renewalTerms: string;
+}
+
+export interface Purchase {
+  /** The signed receipt. */
+  token: string;
+  /** The time of the payment, which a restore does not change. */
+  purchasedAt: number;
+}
+
+/** A store. It takes payments and grants nothing: only the backend does. */
+export interface Billing {
+  /** Resolves to null when purchases are unavailable. */
+  getOffer(): Promise<Offer | null>;
+  /** Runs the store's own trial step, if it has one, before the backend grants the trial. */
+  startTrial(): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  purchaseYearly(): Promise<Purchase | null>;
+  /** Resolves to null when the store account has no subscription. */
+  restore(): Promise<Purchase | null>;
+  /** Reports purchases that complete outside the app, such as renewals. */
+  onUpdate(listener: (purchase: Purchase) => void): Unsubscribe;
+}
+
 /** Everything outside the JavaScript runtime. Each entry point supplies one set. */
 export interface Adapters {
   sms: Spec;
@@ -91,4 +142,7 @@ export interface Adapters {
   links: LinkAdapter;
   clock: Clock;
   logger: Logger;
+  /** Null in a build without backend configuration. */
+  backend: BackendAdapter | null;
+  billing: Billing;
 }

@@ -5,6 +5,9 @@ export const TASK_NAMES = {
   copyCode: 'TextwardCopyCode',
   markThreadRead: 'TextwardMarkThreadRead',
   clearClipboard: 'TextwardClearClipboard',
+  checkMessages: 'TextwardCheckMessages',
+  verifyPurchase: 'TextwardVerifyPurchase',
+  uploadReports: 'TextwardUploadReports',
 } as const;
 
 export type TaskName = (typeof TASK_NAMES)[keyof typeof TASK_NAMES];

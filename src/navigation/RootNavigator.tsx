@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState} from 'react';
+import {BlockedScreen} from '../features/blocked/BlockedScreen';
 import {ComposeScreen} from '../features/compose/ComposeScreen';
 import {ConversationScreen} from '../features/conversation/ConversationScreen';
 import {ArchivedScreen} from '../features/inbox/ArchivedScreen';
@@ -9,7 +10,12 @@ import {MessageDetailScreen} from '../features/message-detail/MessageDetailScree
 import {ImportScreen} from '../features/onboarding/ImportScreen';
 import {OnboardingScreen} from '../features/onboarding/OnboardingScreen';
 import {OtpHubScreen} from '../features/otp-hub/OtpHubScreen';
+import {ReportScreen} from '../features/report/ReportScreen';
 import {SettingsScreen} from '../features/settings/SettingsScreen';
+import {PaywallScreen} from '../features/subscription/PaywallScreen';
+import {TrialOfferScreen} from '../features/subscription/TrialOfferScreen';
+import {usePurchaseConfirmation} from '../features/subscription/usePurchaseConfirmation';
+import {useTrialOffer} from '../features/subscription/useTrialOffer';
 import {navigationRef} from './navigationRef';
 import type {RootStackParamList} from './routes';
 import {useLaunchRequests} from './useLaunchRequests';
@@ -22,7 +28,10 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const {step, completeSetup} = useSetupStep();
   const [isReady, setIsReady] = useState(false);
-  useLaunchRequests(isReady && step === 'complete');
+  const hasInbox = isReady && step === 'complete';
+  useLaunchRequests(hasInbox);
+  useTrialOffer(hasInbox);
+  usePurchaseConfirmation();
 
   return (
     <NavigationContainer
@@ -46,19 +55,38 @@ export function RootNavigator() {
               options={{animation: 'fade'}}
             />
             <Stack.Screen name="Archived" component={ArchivedScreen} />
+            <Stack.Screen name="Blocked" component={BlockedScreen} />
             <Stack.Screen
               name="Conversation"
               component={ConversationScreen}
               getId={({params}) => params.threadId}
             />
-            <Stack.Screen name="Compose" component={ComposeScreen} />
+            <Stack.Screen
+              name="Compose"
+              component={ComposeScreen}
+              getId={({params}) =>
+                JSON.stringify([params?.recipient, params?.body])
+              }
+            />
             <Stack.Screen name="OtpHub" component={OtpHubScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen
-              name="MessageDetail"
-              component={MessageDetailScreen}
-              options={{presentation: 'transparentModal', animation: 'none'}}
+              name="Paywall"
+              component={PaywallScreen}
+              options={{animation: 'slide_from_bottom'}}
             />
+            <Stack.Group
+              screenOptions={{
+                presentation: 'transparentModal',
+                animation: 'none',
+              }}>
+              <Stack.Screen
+                name="MessageDetail"
+                component={MessageDetailScreen}
+              />
+              <Stack.Screen name="TrialOffer" component={TrialOfferScreen} />
+            </Stack.Group>
           </>
         )}
       </Stack.Navigator>

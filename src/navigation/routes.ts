@@ -6,12 +6,16 @@ export type RootStackParamList = {
   Import: undefined;
   Inbox: undefined;
   Archived: undefined;
+  Blocked: undefined;
   /** Opens at `messageId` when given, else at the newest message. */
   Conversation: {threadId: string; messageId?: string};
   MessageDetail: {messageId: string};
   Compose: {recipient?: string; body?: string} | undefined;
   OtpHub: undefined;
   Settings: undefined;
+  Paywall: undefined;
+  TrialOffer: undefined;
+  Report: {messageId: string};
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -1,10 +1,18 @@
 import {Mutex} from 'async-mutex';
 import {createDatabase} from '../database/createDatabase';
 import type {Adapters} from '../native/adapters';
+import {createBackendClient} from './backend/createBackendClient';
+import {createBlockService} from './blocking/createBlockService';
 import {createClipboardService} from './clipboard/createClipboardService';
+import {createCloudService} from './cloud/createCloudService';
 import {createWorkScope} from './concurrency/createWorkScope';
 import {createContactService} from './contacts/createContactService';
 import {createDeviceService} from './device/createDeviceService';
+import {createDiagnosticsService} from './diagnostics/createDiagnosticsService';
+import {createDraftService} from './drafts/createDraftService';
+import {createEntitlementService} from './entitlements/createEntitlementService';
+import {createPurchaseService} from './entitlements/createPurchaseService';
+import {createTrialOfferService} from './entitlements/createTrialOfferService';
 import {createDeletionService} from './messaging/createDeletionService';
 import {createDeliveryService} from './messaging/createDeliveryService';
 import {createMessageService} from './messaging/createMessageService';
@@ -12,8 +20,10 @@ import {createSearchService} from './messaging/createSearchService';
 import {createSendService} from './messaging/createSendService';
 import {createThreadService} from './messaging/createThreadService';
 import {createNotificationService} from './notifications/createNotificationService';
+import {createReportService} from './reports/createReportService';
 import type {ServiceContext} from './serviceContext';
 import {createSettingsService} from './settings/createSettingsService';
+import {createBackendSync} from './startup/createBackendSync';
 import {createStartupService} from './startup/createStartupService';
 import {createIngestion} from './sync/createIngestion';
 import {createStoreWriter} from './sync/createStoreWriter';
@@ -36,10 +46,21 @@ export function createServices(adapters: Adapters) {
 
   const contacts = createContactService(context);
   const notifications = createNotificationService(context);
+  const client = createBackendClient(context);
+  const entitlements = createEntitlementService(context, client);
+  const purchases = createPurchaseService(context, client, entitlements);
+  const cloud = createCloudService(context, {
+    client,
+    entitlements,
+    notifications,
+  });
+  const reports = createReportService(context, client);
+  const diagnostics = createDiagnosticsService(context, client, entitlements);
   const ingestion = createIngestion(context);
   const storeWriter = createStoreWriter(context);
   const sending = createSendService(context, ingestion);
   const deliveries = createDeliveryService(context, {
+    cloud,
     contacts,
     ingestion,
     notifications,
@@ -51,12 +72,23 @@ export function createServices(adapters: Adapters) {
     sending,
     storeWriter,
   });
-  const startup = createStartupService(context, sync);
+  const startup = createStartupService(
+    context,
+    sync,
+    createBackendSync(context, {
+      cloud,
+      diagnostics,
+      entitlements,
+      purchases,
+      reports,
+    }),
+  );
 
   return {
     clock,
     lifecycle,
     logger,
+    network: adapters.network,
     work,
     settings,
     device,
@@ -69,8 +101,17 @@ export function createServices(adapters: Adapters) {
     threads: createThreadService(context, notifications, storeWriter),
     messages: createMessageService(context),
     deletion: createDeletionService(context, notifications, storeWriter),
+    blocking: createBlockService(context, notifications),
+    drafts: createDraftService(context),
     search: createSearchService(context),
     clipboard: createClipboardService(context),
+    backend: client,
+    entitlements,
+    purchases,
+    trialOffer: createTrialOfferService(context, entitlements),
+    cloud,
+    reports,
+    diagnostics,
 
     showSystemToast: (text: string) => sms.showToast(text),
 

@@ -20,6 +20,7 @@ export function createHeadlessTasks(
   services: Services,
 ): Record<TaskName, HeadlessTask> {
   const {clipboard, deliveries, messages, settings, sync, threads} = services;
+  const {cloud, purchases, reports} = services;
 
   async function copyCode(data: TaskData): Promise<void> {
     await settings.load();
@@ -38,6 +39,12 @@ export function createHeadlessTasks(
     );
   }
 
+  async function verifyPurchase(): Promise<void> {
+    await purchases.verifyPendingPurchase();
+    // Checks that were queued during provisional Pro wait for this result.
+    await cloud.checkQueuedMessages();
+  }
+
   function createTask(name: TaskName, task: HeadlessTask): HeadlessTask {
     return data => services.work.run(name, () => task(data));
   }
@@ -49,6 +56,9 @@ export function createHeadlessTasks(
     [TASK_NAMES.markThreadRead]: data =>
       threads.markRead([requireField(data, 'threadId')]),
     [TASK_NAMES.clearClipboard]: clipboard.clearCopiedCode,
+    [TASK_NAMES.checkMessages]: cloud.checkQueuedMessages,
+    [TASK_NAMES.verifyPurchase]: verifyPurchase,
+    [TASK_NAMES.uploadReports]: reports.uploadReports,
   };
   for (const name of Object.values(TASK_NAMES)) {
     tasks[name] = createTask(name, tasks[name]);

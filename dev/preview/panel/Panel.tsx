@@ -1,5 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {AppSection} from './AppSection';
+import {BackendSection} from './BackendSection';
+import {BillingSection} from './BillingSection';
 import {ClipboardSection} from './ClipboardSection';
 import {ClockSection} from './ClockSection';
 import {StorageSection} from './StorageSection';
@@ -34,6 +36,8 @@ export function Panel({isOpen, onClose}: Props) {
         <div className="panel-column">
           <ReceiveSection />
           <NotificationSection />
+          <BackendSection />
+          <BillingSection />
         </div>
         <div className="panel-column">
           <AppSection />

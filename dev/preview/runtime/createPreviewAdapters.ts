@@ -1,14 +1,14 @@
-import type {Adapters, SqlDriver} from '../../../src/native/adapters';
+import type {Adapters} from '../../../src/native/adapters';
 import type {FakePhone} from '../../fakes/fakePhone';
 
 /** The fake phone's adapters, connected to the browser's clipboard and console. */
 export function createPreviewAdapters(
   {adapters}: FakePhone,
-  sql: SqlDriver,
+  externalAdapters: Pick<Adapters, 'sql' | 'backend' | 'billing'>,
 ): Adapters {
   return {
     ...adapters,
-    sql,
+    ...externalAdapters,
     clipboard: {
       ...adapters.clipboard,
       setString(text) {

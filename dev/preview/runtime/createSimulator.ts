@@ -1,9 +1,11 @@
 import {createServices} from '../../../src/services/createServices';
 import {createHeadlessTasks} from '../../../src/services/headlessTasks';
+import {createFakeBilling} from '../../billing.fake';
 import {createWorkerSqlDriver} from '../database/createWorkerSqlDriver';
 import {dispatchBackPress} from './backButton';
 import {createPersistentPhone} from './createPersistentPhone';
 import {createPreviewAdapters} from './createPreviewAdapters';
+import {createPreviewBackend} from './createPreviewBackend';
 import {hasSavedPhone} from './savedPhone';
 
 export type Simulator = Awaited<ReturnType<typeof createSimulator>>;
@@ -17,16 +19,27 @@ function relaunchApp(): void {
 export async function createSimulator() {
   const sql = createWorkerSqlDriver();
   if (!hasSavedPhone()) {
-    // A fresh install starts without the database of the previous phone.
+    // A fresh install starts without the database and the account of the previous phone.
+    localStorage.clear();
     await sql.deleteDatabase();
   }
   const {phone, advanceClock, loadInbox, erasePhone} = createPersistentPhone();
-  const services = createServices(createPreviewAdapters(phone, sql));
+  const backend = createPreviewBackend(phone);
+  const billing = createFakeBilling(phone.adapters);
+  const services = createServices(
+    createPreviewAdapters(phone, {
+      sql,
+      backend: backend.adapter,
+      billing: billing.adapter,
+    }),
+  );
   phone.attachTasks(createHeadlessTasks(services));
 
   return {
     phone,
     services,
+    backend,
+    billing,
     advanceClock,
     loadInbox,
     relaunchApp,

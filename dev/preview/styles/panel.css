@@ -142,7 +142,7 @@
   font-size: 12px;
 }
 
-.field :is(input, textarea) {
+.field :is(input, textarea, select) {
   width: 100%;
   min-height: 34px;
   padding: 6px 10px;

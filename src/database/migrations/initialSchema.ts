@@ -31,6 +31,8 @@ export const initialSchema = [
     otp_purpose TEXT,
     do_not_share INTEGER NOT NULL DEFAULT 0,
     cloud_state TEXT NOT NULL DEFAULT 'none',
+    cloud_attempt_count INTEGER NOT NULL DEFAULT 0,
+    cloud_next_attempt_at INTEGER,
     risk_details TEXT,
     search_text TEXT NOT NULL,
     body TEXT NOT NULL
@@ -46,6 +48,20 @@ export const initialSchema = [
   'CREATE INDEX pending_read_states ON messages (id) WHERE is_read_pending = 1',
   'CREATE INDEX pending_deletions ON messages (id) WHERE delete_after IS NOT NULL',
   `CREATE INDEX pending_sends ON messages (id) WHERE status = 'sending'`,
+  `CREATE INDEX cloud_queue ON messages (cloud_next_attempt_at) WHERE cloud_state = 'queued'`,
+
+  // `payload` is the redacted request body. A null `next_attempt_at` means no further attempt.
+  `CREATE TABLE mistake_reports (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    message_id INTEGER NOT NULL UNIQUE,
+    upload_state TEXT NOT NULL DEFAULT 'queued',
+    attempt_count INTEGER NOT NULL DEFAULT 0,
+    next_attempt_at INTEGER,
+    payload TEXT NOT NULL
+  ) STRICT`,
+  `CREATE TRIGGER delete_report_with_message AFTER DELETE ON messages BEGIN
+    DELETE FROM mistake_reports WHERE message_id = old.id;
+  END`,
 
   `CREATE TABLE threads (
     id TEXT PRIMARY KEY,
@@ -58,8 +74,13 @@ export const initialSchema = [
     is_muted INTEGER NOT NULL DEFAULT 0,
     is_blocked INTEGER NOT NULL DEFAULT 0,
     is_trusted INTEGER NOT NULL DEFAULT 0,
+    is_system_blocked INTEGER NOT NULL DEFAULT 0,
+    has_sent_code INTEGER NOT NULL DEFAULT 0,
+    draft_saved_at INTEGER NOT NULL DEFAULT 0,
     draft TEXT NOT NULL DEFAULT ''
   ) STRICT, WITHOUT ROWID`,
+  `CREATE INDEX threads_with_draft ON threads (draft_saved_at) WHERE draft <> ''`,
+  'CREATE INDEX blocked_threads ON threads (id) WHERE is_blocked = 1',
 
   // One row per thread and tab, so that a tab page never groups messages.
   `CREATE TABLE thread_summaries (

@@ -6,10 +6,14 @@ import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {SectionLabel} from '../../shared/components/SectionLabel';
 import {spacing} from '../../shared/theme/tokens';
+import {useBlockSender} from '../blocked/useBlockSender';
 import {useServices} from '../common/ServicesContext';
 import {useRunAction} from '../common/useRunAction';
+import {useSettings} from '../common/useSettings';
 import {hasCopyableCode} from '../otp-hub/codeMessage';
 import {CodePanel} from '../otp-hub/CodePanel';
+import {ReportAction} from '../report/ReportAction';
+import {CloudStatus} from './CloudStatus';
 import {ReasonList} from './ReasonList';
 import {RiskyLinkList} from './RiskyLinkList';
 import {VerdictCard} from './VerdictCard';
@@ -18,14 +22,22 @@ export function IncomingDetail({message}: {message: Message}) {
   const {t} = useTranslation();
   const {messages} = useServices();
   const runAction = useRunAction();
+  const reportsEnabled = useSettings(settings => settings.reportsEnabled);
+  const {offerBlock, blockDialog} = useBlockSender();
 
   function setOverride(category: Category | null): void {
-    runAction('setOverride', () => messages.setOverride(message, category));
+    runAction('setOverride', async () => {
+      await messages.setOverride(message, category);
+      if (category === 'suspicious') {
+        offerBlock(message.threadId);
+      }
+    });
   }
 
   return (
     <>
       <VerdictCard message={message} onUndoOverride={() => setOverride(null)} />
+      <CloudStatus message={message} />
       {hasCopyableCode(message) && (
         <>
           <SectionLabel>{t('messageDetail.code')}</SectionLabel>
@@ -54,6 +66,8 @@ export function IncomingDetail({message}: {message: Message}) {
           style={styles.action}
         />
       </View>
+      {reportsEnabled && <ReportAction messageId={message.id} />}
+      {blockDialog}
     </>
   );
 }

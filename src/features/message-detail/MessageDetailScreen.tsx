@@ -1,12 +1,12 @@
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../navigation/routes';
 import {Banner} from '../../shared/components/Banner';
 import {LoadingState} from '../../shared/components/LoadingState';
 import {Sheet} from '../../shared/components/Sheet';
-import {useServices} from '../common/ServicesContext';
+import {MessageActions} from '../conversation/MessageActions';
 import {IncomingDetail} from './IncomingDetail';
 import {OutgoingDetail} from './OutgoingDetail';
+import {useMessage} from './useMessage';
 
 export function MessageDetailScreen({
   navigation,
@@ -21,11 +21,7 @@ export function MessageDetailScreen({
 
 function MessageDetail({messageId}: {messageId: string}) {
   const {t} = useTranslation();
-  const {messages} = useServices();
-  const query = useQuery({
-    queryKey: ['message', messageId],
-    queryFn: () => messages.getMessage(messageId),
-  });
+  const query = useMessage(messageId);
 
   if (query.isPending) {
     return <LoadingState />;
@@ -42,9 +38,14 @@ function MessageDetail({messageId}: {messageId: string}) {
   if (query.data === null) {
     return <Banner tone="neutral" text={t('messageDetail.deleted')} />;
   }
-  return query.data.direction === 'in' ? (
-    <IncomingDetail message={query.data} />
-  ) : (
-    <OutgoingDetail message={query.data} />
+  return (
+    <>
+      {query.data.direction === 'in' ? (
+        <IncomingDetail message={query.data} />
+      ) : (
+        <OutgoingDetail message={query.data} />
+      )}
+      <MessageActions message={query.data} />
+    </>
   );
 }

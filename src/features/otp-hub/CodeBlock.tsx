@@ -11,9 +11,9 @@ import {IconButton} from '../../shared/components/IconButton';
 import {IconText} from '../../shared/components/IconText';
 import {ProgressBar} from '../../shared/components/ProgressBar';
 import {spellCode} from '../../shared/format/code';
+import {getCodeGuidance} from '../../shared/format/getCodeGuidance';
 import {spacing} from '../../shared/theme/tokens';
 import {isCodeActive, type CodeMessage} from './codeMessage';
-import {getCodeGuidance} from './getCodeGuidance';
 import {useCopyCode} from './useCopyCode';
 
 interface CodeBlockProps {

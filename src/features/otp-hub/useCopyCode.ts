@@ -11,18 +11,23 @@ export function useCopyCode(): (code: string) => void {
 
   async function scheduleClear(): Promise<void> {
     await clipboard.scheduleClear();
-    showToast({text: t('codes.clearScheduled'), tone: 'safe'});
+    showToast({text: t('codes.clearScheduled'), tone: 'safe', position: 'top'});
   }
 
   async function copyCode(code: string): Promise<void> {
     const {isClearScheduled} = await clipboard.copyCode(code);
     if (isClearScheduled) {
-      showToast({text: t('codes.copiedWithClear'), tone: 'safe'});
+      showToast({
+        text: t('codes.copiedWithClear'),
+        tone: 'safe',
+        position: 'top',
+      });
       return;
     }
     showToast({
       text: t('codes.copied'),
       tone: 'safe',
+      position: 'top',
       action: {
         label: t('codes.offerClear'),
         onPress: () => runAction('scheduleClear', scheduleClear),

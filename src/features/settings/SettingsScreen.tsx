@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -13,7 +14,9 @@ import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useRunAction} from '../common/useRunAction';
 import {useSettings} from '../common/useSettings';
+import {AccountRows} from './AccountRows';
 import {ThemePicker} from './ThemePicker';
+import {UploadSwitches} from './UploadSwitches';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
@@ -34,11 +37,27 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           onBack={() => navigation.goBack()}
         />
       }>
+      <SectionLabel>{t('settings.account')}</SectionLabel>
+      <AccountRows />
+
+      <SectionLabel>{t('settings.uploads.title')}</SectionLabel>
+      <UploadSwitches />
+
       <SectionLabel>{t('settings.theme.title')}</SectionLabel>
       <ThemePicker
         value={settings.theme}
         onChange={theme => updateSettings({theme})}
       />
+
+      <SectionLabel>{t('blocked.settingsSection')}</SectionLabel>
+      <RowGroup>
+        <ListRow
+          icon={Ban}
+          title={t('blocked.title')}
+          detail={t('blocked.settingsDetail')}
+          onPress={() => navigation.navigate('Blocked')}
+        />
+      </RowGroup>
 
       <SectionLabel>{t('settings.codes')}</SectionLabel>
       <RowGroup>

@@ -10,7 +10,7 @@ import {deviceLogger} from './deviceLogger';
 import {createDeviceNetwork} from './deviceNetwork';
 import {createDeviceSqlDriver} from './deviceSqlDriver';
 
-export function createDeviceAdapters(): Adapters {
+export function createDeviceAdapters(): Omit<Adapters, 'backend' | 'billing'> {
   return {
     sms: NativeTextwardSms,
     sql: createDeviceSqlDriver(),

@@ -2,6 +2,8 @@ import {listMessagesReceivedAt} from '../../database/messageRepository';
 import {getThread, setThreadFlag} from '../../database/threadRepository';
 import type {Message} from '../../domain/message';
 import type {Delivery} from '../../native/NativeTextwardSms';
+import {refreshBlockedNumbers} from '../blocking/refreshBlockedNumbers';
+import type {CloudService} from '../cloud/createCloudService';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
 import type {ContactService} from '../contacts/createContactService';
 import {canUseSystemStore} from '../device/createDeviceService';
@@ -13,6 +15,7 @@ import {getStorableBody} from '../sync/matchMessages';
 export type DeliveryService = ReturnType<typeof createDeliveryService>;
 
 interface DeliveryDependencies {
+  cloud: CloudService;
   contacts: ContactService;
   ingestion: Ingestion;
   notifications: NotificationService;
@@ -31,9 +34,11 @@ function isDeliveredBy(delivery: Delivery, message: Message): boolean {
 
 /** Turns the native delivery journal into classified, announced messages. Needs no UI. */
 export function createDeliveryService(
-  {database, device, settings, sms, work}: ServiceContext,
-  {contacts, ingestion, notifications}: DeliveryDependencies,
+  context: ServiceContext,
+  {cloud, contacts, ingestion, notifications}: DeliveryDependencies,
 ) {
+  const {database, device, settings, sms, work} = context;
+
   async function ingestDelivery(delivery: Delivery, journal: Delivery[]) {
     if (isUnstored(delivery)) {
       await ingestion.ingestUnstored(
@@ -73,6 +78,7 @@ export function createDeliveryService(
     if (message) {
       await unarchiveThread(message.threadId);
       await notifications.announceMessage(message);
+      await work.run('requestCloudCheck', () => cloud.requestCheck(message));
     }
     await sms.acknowledgeDeliveries([delivery.deliveryId]);
   }
@@ -82,6 +88,9 @@ export function createDeliveryService(
       await settings.load();
       const canReadStore = canUseSystemStore(await device.refresh());
       const journal = await sms.recoverDeliveries();
+      await work.run('refreshBlockedNumbers', () =>
+        refreshBlockedNumbers(context),
+      );
       for (const delivery of journal) {
         if (
           !delivery.isAcknowledged &&

@@ -5,6 +5,7 @@ import type {
   NotificationChannel,
   NotificationRequest,
 } from '../../native/NativeTextwardSms';
+import {getCodeGuidance} from '../../shared/format/getCodeGuidance';
 import {getSenderName, getThreadName} from '../../shared/format/senderNames';
 import {i18n} from '../../shared/i18n/i18n';
 import type {Settings} from '../settings/settingsSchema';
@@ -55,6 +56,24 @@ function getLineText(message: Message, {content}: NotificationInput): string {
   return message.body.slice(0, MAX_LINE_LENGTH);
 }
 
+/** Puts the sharing guidance of a cloud-checked code first, where a collapsed notification shows it. */
+function getGuidedText(message: Message, input: NotificationInput): string {
+  const text = getLineText(message, input);
+  return message.otpPurpose !== null && getChannel(message) === 'codes'
+    ? `${getCodeGuidance(message).text}\n${text}`
+    : text;
+}
+
+function getSubtitle({displayedCategory, otpPurpose}: Message): string {
+  const category = i18n.t(`verdict.category.${displayedCategory}`);
+  return displayedCategory === 'otp' && otpPurpose !== null
+    ? i18n.t('notifications.categoryAndPurpose', {
+        category,
+        purpose: i18n.t(`verdict.purpose.${otpPurpose}`),
+      })
+    : category;
+}
+
 export function buildNotification(
   input: NotificationInput,
 ): NotificationRequest {
@@ -77,10 +96,10 @@ export function buildNotification(
     threadId: thread.id,
     messageId: message.id,
     title: getThreadName(thread, regionCode),
-    subtitle: i18n.t(`verdict.category.${message.displayedCategory}`),
+    subtitle: getSubtitle(message),
     lines: lineMessages.map(line => ({
       senderName: getSenderName(line, regionCode),
-      text: getLineText(line, input),
+      text: getGuidedText(line, input),
       timestamp: line.timestamp,
     })),
     publicText: i18n.t('notifications.newMessage'),

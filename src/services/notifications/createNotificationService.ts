@@ -1,13 +1,16 @@
 import {listUnreadMessages} from '../../database/messageRepository';
 import {getThread} from '../../database/threadRepository';
 import type {Message} from '../../domain/message';
+import type {NotificationChannel} from '../../native/NativeTextwardSms';
 import type {ServiceContext} from '../serviceContext';
-import {buildNotification} from './buildNotification';
+import {buildNotification, getChannel} from './buildNotification';
 
 export type NotificationService = ReturnType<typeof createNotificationService>;
 
 const CHANNELS = ['codes', 'messages', 'warnings'] as const;
 const MAX_LINE_COUNT = 6;
+/** A verdict on an older unread message changes no notification. */
+const MAX_UPDATED_MESSAGE_COUNT = 50;
 
 export function createNotificationService({
   database,
@@ -22,34 +25,75 @@ export function createNotificationService({
     return threadId === visibleThreadId && lifecycle.isForeground();
   }
 
+  /** With `updatedChannel`, silently replaces the notification that is visible on that channel. */
+  async function postNotification(
+    message: Message,
+    updatedChannel: NotificationChannel | null,
+  ): Promise<void> {
+    const thread = await getThread(database, message.threadId);
+    if (!thread || thread.isMuted || thread.isBlocked) {
+      return;
+    }
+    if (message.read || isOnScreen(thread.id)) {
+      return;
+    }
+    const request = buildNotification({
+      thread,
+      message,
+      unreadMessages: await listUnreadMessages(
+        database,
+        thread.id,
+        MAX_LINE_COUNT,
+      ),
+      content: settings.store.getState().notificationContent,
+      regionCode: device.store.getState().regionCode,
+      isUpdateOnly: updatedChannel !== null,
+    });
+    await sms.postNotification({
+      ...request,
+      channel: updatedChannel ?? request.channel,
+    });
+  }
+
   return {
     /** Messages of the visible thread are not announced while the app is in the foreground. */
     setVisibleThread(threadId: string | null): void {
       visibleThreadId = threadId;
     },
 
-    async announceMessage(message: Message): Promise<void> {
-      const thread = await getThread(database, message.threadId);
-      if (!thread || thread.isMuted || thread.isBlocked) {
-        return;
-      }
-      if (message.read || isOnScreen(thread.id)) {
-        return;
-      }
-      await sms.postNotification(
-        buildNotification({
-          thread,
-          message,
-          unreadMessages: await listUnreadMessages(
-            database,
-            thread.id,
-            MAX_LINE_COUNT,
-          ),
-          content: settings.store.getState().notificationContent,
-          regionCode: device.store.getState().regionCode,
-          isUpdateOnly: false,
-        }),
+    announceMessage: (message: Message) => postNotification(message, null),
+
+    /** Shows the new verdict of a message that was announced as `previous`. Alerts only when it became suspicious. */
+    async updateMessage(previous: Message): Promise<void> {
+      const channel = getChannel(previous);
+      const unreadMessages = await listUnreadMessages(
+        database,
+        previous.threadId,
+        MAX_UPDATED_MESSAGE_COUNT,
       );
+      const message = unreadMessages.find(({id}) => id === previous.id);
+      if (!message) {
+        return;
+      }
+      if (
+        message.displayedCategory === 'suspicious' &&
+        previous.displayedCategory !== 'suspicious'
+      ) {
+        const remaining = unreadMessages.find(
+          unread => getChannel(unread) === channel,
+        );
+        await (remaining
+          ? postNotification(remaining, channel)
+          : sms.cancelNotification(message.threadId, channel));
+        return postNotification(message, null);
+      }
+      // A notification shows the newest message of its channel, and Copy must keep the newest code.
+      const shownMessage = unreadMessages.find(
+        unread => unread === message || getChannel(unread) === channel,
+      );
+      if (shownMessage === message) {
+        await postNotification(message, channel);
+      }
     },
 
     async cancelThreadNotifications(threadIds: string[]): Promise<void> {

@@ -4,6 +4,7 @@ import type {Unsubscribe} from '../../native/adapters';
 import {canUseSystemStore} from '../device/createDeviceService';
 import type {ServiceContext} from '../serviceContext';
 import type {SyncService} from '../sync/createSyncService';
+import type {BackendSync} from './createBackendSync';
 
 export type StartupService = ReturnType<typeof createStartupService>;
 
@@ -15,6 +16,7 @@ export type StartupState =
 export function createStartupService(
   {device, lifecycle, logger, settings, sms, work}: ServiceContext,
   sync: SyncService,
+  backendSync: BackendSync,
 ) {
   const store = createStore<StartupState>(() => ({status: 'loading'}));
   let subscriptions: Unsubscribe[] = [];
@@ -70,6 +72,7 @@ export function createStartupService(
           settings.load(),
           device.refresh(),
           sync.loadImportProgress(),
+          backendSync.load(),
         ]);
       } catch (error) {
         logger.logError('startApp', error);
@@ -80,7 +83,7 @@ export function createStartupService(
         return;
       }
       stop();
-      subscriptions = subscribeToChanges();
+      subscriptions = [...subscribeToChanges(), ...backendSync.start()];
       store.setState({status: 'ready'}, true);
       startSync();
     },

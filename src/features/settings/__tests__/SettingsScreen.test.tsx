@@ -33,5 +33,7 @@ test('leaves the switch off when saving fails', async () => {
     .mockRejectedValue(new Error('disk full'));
   await pressControl('switch', /Clear copied codes/);
   await screen.findByText(/That didn’t work/);
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(
+    screen.getByRole('switch', {name: /Clear copied codes/}),
+  ).not.toBeChecked();
 });

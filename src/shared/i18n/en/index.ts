@@ -1,3 +1,4 @@
+import {blocked} from './blocked';
 import {codes} from './codes';
 import {common} from './common';
 import {compose} from './compose';
@@ -6,11 +7,14 @@ import {inbox} from './inbox';
 import {messageDetail} from './messageDetail';
 import {notifications} from './notifications';
 import {onboarding} from './onboarding';
+import {report} from './report';
 import {settings} from './settings';
 import {startup} from './startup';
+import {subscription} from './subscription';
 import {verdict} from './verdict';
 
 export const en = {
+  blocked,
   codes,
   common,
   compose,
@@ -19,7 +23,9 @@ export const en = {
   messageDetail,
   notifications,
   onboarding,
+  report,
   settings,
   startup,
+  subscription,
   verdict,
 } as const;

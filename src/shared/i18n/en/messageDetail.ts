@@ -4,6 +4,16 @@ export const messageDetail = {
     cloud: 'Checked in the cloud',
     user: 'Marked by you',
   },
+  cloud: {
+    none: 'Not checked in the cloud.',
+    checkNow: 'Check now',
+    queued: 'Cloud check in progress…',
+    offline: 'Cloud check queued. It runs when you’re back online.',
+    awaitingPurchase:
+      'Cloud check queued. It runs once your purchase is confirmed.',
+    failed: 'The cloud check failed.',
+    tooLong: 'This message is too long for a cloud check.',
+  },
   confidence: 'confidence',
   confidenceLabel: 'Confidence',
   originalVerdict: 'Textward sorted it as {{category}}.',

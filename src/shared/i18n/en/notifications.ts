@@ -4,6 +4,7 @@ export const notifications = {
   hiddenCode: 'Your code is ready to copy.',
   suspicious: 'This looks like a scam. Open it to see why.',
   warnedCode: 'This code came with warning signs. Open it to see why.',
+  categoryAndPurpose: '{{category}} · {{purpose}}',
   copy: 'Copy',
   reply: 'Reply',
   markRead: 'Mark read',

@@ -9,6 +9,7 @@ export const startup = {
       'Your data was saved by a newer version of Textward. Update the app to open it.',
     unknown: 'Your texts are still on this phone. Try again in a moment.',
   },
+  renderFailed: 'This screen ran into a problem. Your messages are safe.',
   firstRecipientOnly:
     'Textward texts one person at a time, so only the first recipient was filled in.',
 } as const;

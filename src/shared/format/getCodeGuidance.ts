@@ -1,5 +1,5 @@
 import {isWarned, type Message} from '../../domain/message';
-import {i18n} from '../../shared/i18n/i18n';
+import {i18n} from '../i18n/i18n';
 
 interface CodeGuidance {
   text: string;

@@ -1,0 +1,53 @@
+import {millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
+
+export const TIERS = ['basic', 'trial', 'pro', 'expired'] as const;
+export type Tier = (typeof TIERS)[number];
+
+export const PROVISIONAL_DURATION_MS = 72 * millisecondsInHour;
+
+export interface EntitlementSnapshot {
+  /** The tier that the server last reported. */
+  tier: Tier;
+  expiresAt: number | null;
+  /** A purchase that the server has neither accepted nor rejected. */
+  pendingPurchase: {purchasedAt: number} | null;
+}
+
+export function isPaidTier(tier: Tier): boolean {
+  return tier === 'trial' || tier === 'pro';
+}
+
+/** Returns the tier that the server would authorize at `now`. */
+export function getVerifiedTier(
+  {tier, expiresAt}: EntitlementSnapshot,
+  now: number,
+): Tier {
+  const hasEnded = expiresAt === null || expiresAt <= now;
+  return isPaidTier(tier) && hasEnded ? 'expired' : tier;
+}
+
+/** Returns when provisional Pro ends, or null when it is not in effect at `now`. */
+export function getProvisionalEnd(
+  {pendingPurchase}: EntitlementSnapshot,
+  now: number,
+): number | null {
+  if (pendingPurchase === null) {
+    return null;
+  }
+  const endTime = pendingPurchase.purchasedAt + PROVISIONAL_DURATION_MS;
+  return now < endTime ? endTime : null;
+}
+
+export function getEffectiveTier(
+  snapshot: EntitlementSnapshot,
+  now: number,
+): Tier {
+  return getProvisionalEnd(snapshot, now) === null
+    ? getVerifiedTier(snapshot, now)
+    : 'pro';
+}
+
+/** Rounds to the nearest day, which absorbs clock skew against the server, and is at least 1. */
+export function countDaysLeft(expiresAt: number, now: number): number {
+  return Math.max(Math.round((expiresAt - now) / millisecondsInDay), 1);
+}

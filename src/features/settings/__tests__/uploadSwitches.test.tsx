@@ -1,0 +1,44 @@
+import {screen} from '@testing-library/react-native';
+import {
+  createSignedInApp,
+  createTrialApp,
+} from '../../../../dev/testing/cloudActions';
+import {
+  mountApp,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/renderApp';
+
+async function openSettings(app) {
+  await mountApp(app);
+  await pressButton('Settings');
+  return app;
+}
+
+test.each([
+  [/Mistake reports/, 'reportsEnabled'],
+  [/Usage diagnostics/, 'diagnosticsEnabled'],
+  [/Crash reports/, 'crashReportsEnabled'],
+])('%s starts off and sets %s', async (name, setting) => {
+  const app = await openSettings(await createSignedInApp());
+  expect(screen.getByRole('switch', {name})).not.toBeChecked();
+  await pressControl('switch', name);
+  expect(app.services.settings.store.getState()[setting]).toBe(true);
+});
+
+test('in Basic, Cloud checks leads to the paywall', async () => {
+  await openSettings(await createSignedInApp());
+  await pressButton(/^Cloud checks/);
+  expect(screen.getByRole('heading', {name: 'Textward Pro'})).toBeOnTheScreen();
+});
+
+test('in the trial, Cloud checks can be turned off', async () => {
+  const app = await openSettings(await createTrialApp());
+  await pressControl('switch', /^Cloud checks/);
+  expect(app.services.settings.store.getState().cloudEnabled).toBe(false);
+});
+
+test('shows the sign-in status', async () => {
+  await openSettings(await createSignedInApp());
+  expect(screen.getByText('Signed in anonymously')).toBeOnTheScreen();
+});
