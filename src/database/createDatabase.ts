@@ -10,8 +10,12 @@ import {migrate} from './migrations/migrate';
 
 export interface Database {
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
-  /** Runs `statements` in one transaction, then notifies the change listeners. */
-  write(statements: SqlStatement[]): Promise<void>;
+  /** Runs `statements` in one transaction, then notifies the change listeners unless `isSilent`. */
+  write(
+    statements: SqlStatement[],
+    options?: {isSilent: boolean},
+  ): Promise<void>;
+  notifyListeners(): void;
   onChange(listener: () => void): Unsubscribe;
   /** Closes the connection. The next query or write reopens it. */
   close(): Promise<void>;
@@ -68,13 +72,17 @@ export function createDatabase(driver: SqlDriver): Database {
     query: (sql, parameters) =>
       runWithConnection(opened => opened.query(sql, parameters)),
 
-    async write(statements) {
+    notifyListeners,
+
+    async write(statements, options) {
       const pending = statements.filter(
         statement => statement.parameterRows.length > 0,
       );
       if (pending.length > 0) {
         await runWithConnection(opened => opened.executeBatch(pending));
-        notifyListeners();
+        if (!options?.isSilent) {
+          notifyListeners();
+        }
       }
     },
 

@@ -1,13 +1,17 @@
 import type {Category} from '../domain/verdict';
 import type {Database} from './createDatabase';
+import {buildDraftStatements, type Draft} from './draftRepository';
 import {PENDING_WRITE_COLUMNS, type PendingWrite} from './readStateRepository';
 import {createStatement, IN_LIST, toJsonList} from './statements';
+import {buildEmptyThreadDeletion} from './threadStatements';
 import {buildSummaryStatements} from './threadSummaries';
 
 /** A fixed set of messages with the threads that hold them. */
 export interface MessageSelection {
   messageIds: number[];
   threadIds: string[];
+  /** The drafts that are deleted and restored with whole threads. */
+  drafts?: Draft[];
 }
 
 export function listThreadContents(
@@ -27,13 +31,18 @@ export function listThreadContents(
  */
 export function setDeletionTime(
   database: Database,
-  {messageIds, threadIds}: MessageSelection,
+  {messageIds, threadIds, drafts = []}: MessageSelection,
   deleteAfter: number | null,
 ): Promise<void> {
   return database.write([
     createStatement(
       `UPDATE messages SET delete_after = ? WHERE id ${IN_LIST}`,
       [deleteAfter, toJsonList(messageIds)],
+    ),
+    ...buildDraftStatements(
+      deleteAfter === null
+        ? drafts
+        : drafts.map(draft => ({...draft, body: ''})),
     ),
     ...buildSummaryStatements(threadIds),
   ]);
@@ -64,12 +73,7 @@ export async function purgeMessages(
       toJsonList(messageIds),
     ]),
     ...buildSummaryStatements(threadIds),
-    createStatement(
-      `DELETE FROM threads WHERE id ${IN_LIST}
-         AND NOT (is_muted OR is_blocked OR is_trusted) AND draft = ''
-         AND NOT EXISTS (SELECT 1 FROM messages WHERE thread_id = threads.id)`,
-      [toJsonList(threadIds)],
-    ),
+    buildEmptyThreadDeletion(threadIds),
   ]);
   // secure_delete clears the main file only; the WAL keeps old pages until it is truncated.
   await database.query('PRAGMA wal_checkpoint(TRUNCATE)');

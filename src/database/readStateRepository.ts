@@ -1,3 +1,4 @@
+import type {InboxTab} from '../domain/thread';
 import type {StoreKey} from '../native/NativeTextwardSms';
 import type {Database} from './createDatabase';
 import {createStatement, IN_LIST, toJsonList} from './statements';
@@ -30,6 +31,36 @@ export async function markThreadsRead(
       ),
     ]);
   }
+}
+
+/** Marks the newest incoming message of each thread. */
+export function markThreadsUnread(
+  database: Database,
+  threadIds: string[],
+): Promise<void> {
+  return database.write([
+    {
+      sql: `UPDATE messages SET is_read = 0, is_read_pending = 1 WHERE id = (
+              SELECT id FROM messages INDEXED BY messages_by_thread
+              WHERE thread_id = ? AND direction = 'in' AND delete_after IS NULL
+              ORDER BY timestamp DESC, id DESC LIMIT 1)`,
+      parameterRows: threadIds.map(threadId => [threadId]),
+    },
+  ]);
+}
+
+/** Lists the Inbox threads of `tab` that have an unread message. */
+export async function listUnreadThreadIds(
+  database: Database,
+  tab: InboxTab,
+): Promise<string[]> {
+  const rows = await database.query<{thread_id: string}>(
+    `SELECT DISTINCT m.thread_id FROM messages m INDEXED BY unread_messages
+     CROSS JOIN thread_summaries s ON s.thread_id = m.thread_id AND s.tab = ?
+     WHERE m.is_read = 0 AND m.delete_after IS NULL AND s.folder = 'inbox'`,
+    [tab],
+  );
+  return rows.map(row => row.thread_id);
 }
 
 export function listPendingReadStates(

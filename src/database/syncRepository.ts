@@ -3,6 +3,7 @@ import {foldText} from '../domain/text/foldText';
 import type {Verdict} from '../domain/verdict';
 import type {SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
+import {CLEAR_SENT_DRAFTS} from './draftRepository';
 import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
 import {createStatement, IN_LIST, toJsonList} from './statements';
 import {buildSummaryStatements} from './threadSummaries';
@@ -155,12 +156,23 @@ export function saveBatch(
   const newestByThreadId = new Map(
     newMessages.map(message => [message.threadId, message]),
   );
+  const codeThreadIds = new Set(
+    newMessages
+      .filter(({verdict}) => verdict.otpCode !== null)
+      .map(({threadId}) => threadId),
+  );
+  const hasOutgoing = newMessages.some(({direction}) => direction === 'out');
   return database.write([
     {
       sql: UPSERT_THREAD,
       parameterRows: [...newestByThreadId.values()].map(toThreadValues),
     },
     {sql: INSERT_MESSAGE, parameterRows: newMessages.map(toMessageValues)},
+    {
+      sql: 'UPDATE threads SET has_sent_code = 1 WHERE id = ?',
+      parameterRows: [...codeThreadIds].map(threadId => [threadId]),
+    },
+    ...(hasOutgoing ? [CLEAR_SENT_DRAFTS] : []),
     {
       sql: UPDATE_STATE,
       parameterRows: updates.map(({messageId, state}) => [

@@ -4,6 +4,7 @@ import type {
   ThreadFolder,
   ThreadSummary,
 } from '../domain/thread';
+import type {SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
 import {MESSAGE_COLUMNS} from './messageRows';
 import {
@@ -35,7 +36,6 @@ const FLAG_COLUMNS = {
   archived: 'is_archived',
   isPinned: 'is_pinned',
   isMuted: 'is_muted',
-  isBlocked: 'is_blocked',
 } as const;
 
 export type ThreadFlag = keyof typeof FLAG_COLUMNS;
@@ -83,15 +83,32 @@ export async function countThreads(
   return counts;
 }
 
+/** `clauses` starts with a condition on `t`. */
+export async function selectThreads(
+  database: Database,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<Thread[]> {
+  const rows = await database.query<ThreadRow>(
+    `SELECT t.id AS thread_id, ${THREAD_COLUMNS} FROM threads t ${CONTACT_JOIN} WHERE ${clauses}`,
+    parameters,
+  );
+  return rows.map(toThread);
+}
+
+export function getThreads(
+  database: Database,
+  threadIds: string[],
+): Promise<Thread[]> {
+  return selectThreads(database, `t.id ${IN_LIST}`, [toJsonList(threadIds)]);
+}
+
 export async function getThread(
   database: Database,
   threadId: string,
 ): Promise<Thread | null> {
-  const [row] = await database.query<ThreadRow>(
-    `SELECT t.id AS thread_id, ${THREAD_COLUMNS} FROM threads t ${CONTACT_JOIN} WHERE t.id = ?`,
-    [threadId],
-  );
-  return row ? toThread(row) : null;
+  const [thread] = await selectThreads(database, 't.id = ?', [threadId]);
+  return thread ?? null;
 }
 
 export function setThreadFlag(
@@ -106,5 +123,24 @@ export function setThreadFlag(
       [Number(value), toJsonList(threadIds)],
     ),
     ...buildSummaryStatements(threadIds),
+  ]);
+}
+
+export function setThreadTrusted(
+  database: Database,
+  threadId: string,
+  isTrusted: boolean,
+): Promise<void> {
+  const parameters = [Number(isTrusted), threadId];
+  return database.write([
+    createStatement(
+      'UPDATE threads SET is_trusted = ? WHERE id = ?',
+      parameters,
+    ),
+    createStatement(
+      'UPDATE messages SET is_sender_trusted = ? WHERE thread_id = ?',
+      parameters,
+    ),
+    ...buildSummaryStatements([threadId]),
   ]);
 }

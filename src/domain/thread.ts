@@ -38,3 +38,8 @@ export interface Contact {
   photoUri: string | null;
   normalizedAddress: string;
 }
+
+/** False for a group and for the thread of unknown senders, neither of which can be blocked or trusted. */
+export function hasSingleSender(thread: Thread): boolean {
+  return thread.id !== '' && thread.participants.length === 0;
+}

@@ -1,36 +1,26 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../../shared/components/showToast';
 import {useServices} from './ServicesContext';
-import {useRunAction} from './useRunAction';
+import {useUndoableChange} from './useUndoableChange';
 
 /** Returns a function that archives or unarchives threads and offers Undo. */
 export function useArchiveThreads() {
   const {t} = useTranslation();
   const {threads} = useServices();
-  const runAction = useRunAction();
+  const applyChange = useUndoableChange();
 
   return useCallback(
     (threadIds: string[], isArchived: boolean, onComplete?: () => void) =>
-      runAction('setArchived', async () => {
-        await threads.setArchived(threadIds, isArchived);
-        showToast({
-          text: t(
-            isArchived
-              ? 'common.threads.archived'
-              : 'common.threads.unarchived',
-            {count: threadIds.length},
-          ),
-          action: {
-            label: t('common.undo'),
-            onPress: () =>
-              runAction('undoSetArchived', () =>
-                threads.setArchived(threadIds, !isArchived),
-              ),
-          },
-        });
-        onComplete?.();
+      applyChange({
+        operation: 'setArchived',
+        value: isArchived,
+        setValue: value => threads.setArchived(threadIds, value),
+        toastText: t(
+          isArchived ? 'common.threads.archived' : 'common.threads.unarchived',
+          {count: threadIds.length},
+        ),
+        onComplete,
       }),
-    [runAction, t, threads],
+    [applyChange, t, threads],
   );
 }

@@ -2,14 +2,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {InboxTab} from '../../domain/thread';
-import {
-  UNDO_DURATION_MS,
-  type ThreadSelection,
-} from '../../services/messaging/createDeletionService';
+import type {ThreadSelection} from '../../services/messaging/createDeletionService';
 import {requireRole} from '../../services/messaging/requireRole';
 import {Dialog} from '../../shared/components/Dialog';
-import {showToast} from '../../shared/components/showToast';
 import {useServices} from './ServicesContext';
+import {useDeleteWithUndo} from './useDeleteWithUndo';
 import {useRunAction} from './useRunAction';
 
 interface DeletionRequest {
@@ -25,23 +22,18 @@ export function useDeleteThreads(tab: InboxTab = 'all') {
   const {t} = useTranslation();
   const {deletion, device} = useServices();
   const runAction = useRunAction();
+  const deleteWithUndo = useDeleteWithUndo();
   const [pendingRequest, setPendingRequest] = useState<DeletionRequest>();
 
   const deleteSelection = useCallback(
     async ({selection, onComplete}: DeletionRequest) => {
-      await deletion.deleteMessages(selection);
-      showToast({
-        text: t('common.threads.deleted', {count: selection.threadIds.length}),
-        durationMs: UNDO_DURATION_MS,
-        action: {
-          label: t('common.undo'),
-          onPress: () =>
-            runAction('undoDeletion', () => deletion.undoDeletion(selection)),
-        },
-      });
+      await deleteWithUndo(
+        selection,
+        t('common.threads.deleted', {count: selection.threadIds.length}),
+      );
       onComplete?.();
     },
-    [deletion, runAction, t],
+    [deleteWithUndo, t],
   );
 
   const deleteThreads = useCallback(

@@ -17,20 +17,25 @@ import {AccessBanner} from '../common/AccessBanner';
 import {useDeviceState} from '../common/useDeviceState';
 import {BottomBar} from './BottomBar';
 import {SegmentCounter} from './SegmentCounter';
+import {SimPicker} from './SimPicker';
 import {useExclusiveAction} from './useExclusiveAction';
+import {useSelectedSim} from './useSelectedSim';
 
 const MAX_INPUT_HEIGHT = 136;
 
 interface ComposeBarProps {
+  /** Selects the initial SIM. Null until a recipient is chosen. */
+  threadId: string | null;
   body: string;
   onChangeBody: (body: string) => void;
-  /** A rejection is shown as a toast. */
-  onSend: () => Promise<void>;
+  /** `subscriptionId` is undefined with one SIM. A rejection is shown as a toast. */
+  onSend: (subscriptionId?: number) => Promise<void>;
   inputRef?: Ref<TextInput>;
 }
 
 /** Shows the reason in place of the input while the app cannot send. */
 export function ComposeBar({
+  threadId,
   body,
   onChangeBody,
   onSend,
@@ -41,6 +46,7 @@ export function ComposeBar({
   const styles = useStyles(createStyles);
   const hasAccess = useDeviceState(canUseSystemStore);
   const {isRunning, run} = useExclusiveAction();
+  const {sims, selectedSim, selectSim} = useSelectedSim(threadId);
   const canSend =
     body.trim() !== '' && body.length <= MAX_BODY_LENGTH && !isRunning;
 
@@ -55,6 +61,13 @@ export function ComposeBar({
     <BottomBar>
       <SegmentCounter body={body} />
       <View style={styles.row}>
+        {selectedSim && (
+          <SimPicker
+            sims={sims}
+            selectedSim={selectedSim}
+            onSelect={selectSim}
+          />
+        )}
         <TextInput
           ref={inputRef}
           multiline
@@ -71,7 +84,9 @@ export function ComposeBar({
           aria-label={t('compose.send')}
           aria-busy={isRunning}
           disabled={!canSend}
-          onPress={() => run('sendMessage', onSend)}
+          onPress={() =>
+            run('sendMessage', () => onSend(selectedSim?.subscriptionId))
+          }
           style={({pressed}) => [
             styles.send,
             !canSend && styles.disabled,

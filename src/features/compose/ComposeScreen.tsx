@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
+import {normalizeAddress} from '../../domain/address/normalizeAddress';
 import {validateRecipient} from '../../domain/address/validateRecipient';
 import type {ScreenProps} from '../../navigation/routes';
 import {Screen} from '../../shared/components/Screen';
@@ -13,6 +14,7 @@ import {ComposeBar} from './ComposeBar';
 import {DiscardGuard} from './DiscardGuard';
 import {RecipientSuggestions} from './RecipientSuggestions';
 import {SelectedRecipient} from './SelectedRecipient';
+import {useComposeDraft} from './useComposeDraft';
 
 export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
   const {t} = useTranslation();
@@ -22,18 +24,25 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
   const [recipient, setRecipient] = useState(route.params?.recipient ?? '');
   // A submitted recipient shows as selected when it is valid, and with its error otherwise.
   const [isSubmitted, setIsSubmitted] = useState(recipient !== '');
-  const [body, setBody] = useState(route.params?.body ?? '');
   const [sentThreadId, setSentThreadId] = useState<string | null>(null);
   const validation = validateRecipient(recipient, regionCode);
+  const threadId =
+    isSubmitted && validation.isValid
+      ? normalizeAddress(validation.address, regionCode)
+      : null;
+  const {body, changeBody, releaseDraft, clearSentText, isSaved} =
+    useComposeDraft(threadId, route.params?.body ?? '');
 
-  // Navigates after the render that lifts the discard guard.
+  // Navigates after the render that lifts the discard guard. `popTo` replaces this
+  // screen unless the conversation is already in the stack.
   useEffect(() => {
     if (sentThreadId !== null) {
-      navigation.replace('Conversation', {threadId: sentThreadId});
+      navigation.popTo('Conversation', {threadId: sentThreadId});
     }
   }, [navigation, sentThreadId]);
 
   function editRecipient(text: string): void {
+    releaseDraft();
     setRecipient(text);
     setIsSubmitted(false);
   }
@@ -46,13 +55,22 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
     }
   }
 
-  async function sendMessage(): Promise<void> {
-    setIsSubmitted(true);
+  /** Typing the message confirms a valid recipient, so that the text is saved as a draft. */
+  function editBody(text: string): void {
+    changeBody(text);
     if (validation.isValid) {
-      const {address} = validation;
-      setSentThreadId(await sending.sendMessage({address, body}));
-      setBody('');
+      setIsSubmitted(true);
     }
+  }
+
+  async function sendMessage(subscriptionId?: number): Promise<void> {
+    if (!validation.isValid) {
+      setIsSubmitted(true);
+      return;
+    }
+    const {address} = validation;
+    setSentThreadId(await sending.sendMessage({address, body, subscriptionId}));
+    clearSentText();
   }
 
   return (
@@ -66,8 +84,9 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
       footer={
         <ComposeBar
           inputRef={bodyInputRef}
+          threadId={threadId}
           body={body}
-          onChangeBody={setBody}
+          onChangeBody={editBody}
           onSend={sendMessage}
         />
       }>
@@ -103,7 +122,7 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
           />
         </>
       )}
-      <DiscardGuard hasUnsentText={body.trim() !== ''} />
+      <DiscardGuard hasUnsavedText={!isSaved && body.trim() !== ''} />
     </Screen>
   );
 }

@@ -8,12 +8,12 @@ import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../shared/components/Dialog';
 import {useAppNavigation} from '../common/useAppNavigation';
 
-/** Asks before the screen closes with unsent text. */
-export function DiscardGuard({hasUnsentText}: {hasUnsentText: boolean}) {
+/** Asks before the screen closes with text that is not saved as a draft. */
+export function DiscardGuard({hasUnsavedText}: {hasUnsavedText: boolean}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsentText, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedText, ({data}) => setBlockedAction(data.action));
 
   if (!blockedAction) {
     return null;

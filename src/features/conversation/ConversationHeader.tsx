@@ -1,67 +1,70 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
+import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 import {formatAddress} from '../../domain/address/formatAddress';
 import {getAddressKind} from '../../domain/address/getAddressKind';
-import type {Thread} from '../../domain/thread';
-import {ActionMenu} from '../../shared/components/ActionMenu';
+import {hasSingleSender, type Thread} from '../../domain/thread';
+import {IconButton} from '../../shared/components/IconButton';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {getThreadName} from '../../shared/format/senderNames';
 import {SenderAvatar} from '../common/SenderAvatar';
+import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
-import {useArchiveThreads} from '../common/useArchiveThreads';
-import {useDeleteThreads} from '../common/useDeleteThreads';
 import {useDeviceState} from '../common/useDeviceState';
+import {useRunAction} from '../common/useRunAction';
+import {ConversationMenu} from './ConversationMenu';
 
 export function ConversationHeader({thread}: {thread: Thread}) {
   const {t} = useTranslation();
+  const {contacts} = useServices();
   const navigation = useAppNavigation();
+  const runAction = useRunAction();
   const {regionCode, hasContactsPermission} = useDeviceState(state => state);
-  const archiveThreads = useArchiveThreads();
-  const {deleteThreads} = useDeleteThreads();
-  const goBack = () => navigation.goBack();
+  const {id, displayName, participants} = thread;
+  const addressKind = getAddressKind(id);
+  const canCall =
+    hasSingleSender(thread) && addressKind === 'phone' && !thread.isBlocked;
 
-  function getSubtitle(): string | undefined {
-    const {id, displayName, participants} = thread;
+  function getSenderDescription(): string | undefined {
     if (participants.length > 0) {
       return t('conversation.subtitle.group', {count: participants.length});
     }
     if (displayName !== null) {
       return formatAddress(id, regionCode);
     }
-    const addressKind = getAddressKind(id);
     // Without the permission, it is unknown whether a number is a contact.
     return addressKind === 'phone' && !hasContactsPermission
       ? undefined
       : t(`conversation.subtitle.${addressKind}`);
   }
 
-  const archiveAction = thread.archived
-    ? {
-        label: t('conversation.unarchive'),
-        icon: ArchiveRestore,
-        onPress: () => archiveThreads([thread.id], false),
-      }
-    : {
-        label: t('conversation.archive'),
-        icon: Archive,
-        onPress: () => archiveThreads([thread.id], true, goBack),
-      };
-  const deleteAction = {
-    label: t('common.delete'),
-    icon: Trash,
-    isDanger: true,
-    onPress: () => deleteThreads([thread.id], goBack),
-  };
+  const subtitle = [
+    thread.isMuted && t('common.threads.muted'),
+    thread.isTrusted && t('conversation.subtitle.trusted'),
+    getSenderDescription(),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <ScreenHeader
       title={getThreadName(thread, regionCode)}
-      subtitle={getSubtitle()}
-      onBack={goBack}
+      subtitle={subtitle}
+      onBack={() => navigation.goBack()}
       leading={<SenderAvatar thread={thread} size={40} />}
-      actions={<ActionMenu actions={[archiveAction, deleteAction]} />}
+      actions={
+        <>
+          {canCall && (
+            <IconButton
+              icon={Phone}
+              label={t('conversation.call')}
+              onPress={() =>
+                runAction('dialNumber', () => contacts.dialNumber(id))
+              }
+            />
+          )}
+          <ConversationMenu thread={thread} />
+        </>
+      }
     />
   );
 }

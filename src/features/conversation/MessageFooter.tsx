@@ -9,6 +9,7 @@ import {IconText} from '../../shared/components/IconText';
 import {formatClockTime} from '../../shared/format/time';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
+import {useDeviceState} from '../common/useDeviceState';
 import {useExclusiveAction} from '../compose/useExclusiveAction';
 import {DELIVERY_ICONS, getDeliveryStatus} from './deliveryStatus';
 
@@ -17,13 +18,25 @@ interface MessageFooterProps {
   onOpenDetail: () => void;
 }
 
-/** The time with the category chip or, for an outgoing message, the delivery status. */
+/** The time with the category chip or, for an outgoing message, the delivery status. With two SIMs it names the SIM. */
 export function MessageFooter({message, onOpenDetail}: MessageFooterProps) {
   const {t} = useTranslation();
   const isIncoming = message.direction === 'in';
   const status = getDeliveryStatus(message);
   const isFailed = status === 'failed';
-  const time = formatClockTime(message.timestamp);
+  const sim = useDeviceState(({sims}) =>
+    sims.length > 1
+      ? sims.find(
+          ({subscriptionId}) => subscriptionId === message.subscriptionId,
+        )
+      : undefined,
+  );
+  const time = [
+    formatClockTime(message.timestamp),
+    sim && t('common.sim', {slotNumber: sim.slotIndex + 1}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const summary = isIncoming
     ? t(`verdict.category.${message.displayedCategory}`)
     : t(`conversation.status.${status}`);
@@ -82,6 +95,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   summary: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

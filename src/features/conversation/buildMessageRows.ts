@@ -10,9 +10,12 @@ export interface MessageRowData {
   joinsNext: boolean;
 }
 
-/** A group shares one chip or status, so only safe or sent messages can form one. */
+/** A group shares one chip or status and one SIM label, so only safe or sent messages can form one. */
 function haveSameFooter(first: Message, second: Message): boolean {
-  if (first.direction !== second.direction) {
+  if (
+    first.direction !== second.direction ||
+    first.subscriptionId !== second.subscriptionId
+  ) {
     return false;
   }
   return first.direction === 'in'

@@ -4,30 +4,40 @@ import type {ScreenProps} from '../../navigation/routes';
 import {EmptyState} from '../../shared/components/EmptyState';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {SelectionContext, useSelectionState} from './SelectionContext';
+import {SelectionHeader} from './SelectionHeader';
 import {ThreadList} from './ThreadList';
 
 export function ArchivedScreen({navigation}: ScreenProps<'Archived'>) {
   const {t} = useTranslation();
+  const selection = useSelectionState('archived');
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('inbox.archived.title')}
-          subtitle={t('inbox.archived.subtitle')}
-          onBack={() => navigation.goBack()}
+    <SelectionContext value={selection}>
+      {' '}
+      <Screen
+        header={
+          selection.selectedIds.length > 0 ? (
+            <SelectionHeader tab="all" />
+          ) : (
+            <ScreenHeader
+              title={t('inbox.archived.title')}
+              subtitle={t('inbox.archived.subtitle')}
+              onBack={() => navigation.goBack()}
+            />
+          )
+        }>
+        <ThreadList
+          folder="archived"
+          tab="all"
+          emptyState={
+            <EmptyState
+              icon={Archive}
+              title={t('inbox.archived.emptyTitle')}
+              message={t('inbox.archived.emptyMessage')}
+            />
+          }
         />
-      }>
-      <ThreadList
-        folder="archived"
-        tab="all"
-        emptyState={
-          <EmptyState
-            icon={Archive}
-            title={t('inbox.archived.emptyTitle')}
-            message={t('inbox.archived.emptyMessage')}
-          />
-        }
-      />
-    </Screen>
+      </Screen>
+    </SelectionContext>
   );
 }

@@ -15,8 +15,11 @@ import {useStyles} from '../../shared/theme/useStyles';
 import {AccessBanner} from '../common/AccessBanner';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {ImportStatus} from './ImportStatus';
+import {InboxMenu} from './InboxMenu';
 import {PermissionNotice} from './PermissionNotice';
 import {SearchResults} from './SearchResults';
+import {SelectionContext, useSelectionState} from './SelectionContext';
+import {SelectionHeader} from './SelectionHeader';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -34,39 +37,51 @@ export function InboxLayout({tab, children}: InboxLayoutProps) {
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   useBackHandler(() => setQuery(''), isSearching);
+  const selection = useSelectionState(isSearching ? 'search' : tab);
+  const isSelecting = selection.selectedIds.length > 0;
 
   const header = (
     <>
-      <ScreenHeader
-        title={t(
-          tab === 'all' || isSearching
-            ? 'inbox.title'
-            : `verdict.category.${tab}`,
-        )}
-        actions={
-          <>
-            <IconButton
-              variant="bordered"
-              icon={KeyRound}
-              label={t('inbox.openCodes')}
-              onPress={() => navigation.navigate('OtpHub')}
-            />
-            <IconButton
-              variant="bordered"
-              icon={Settings}
-              label={t('settings.title')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </>
-        }
-      />
-      <View style={styles.controls}>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('inbox.search.placeholder')}
-          maxLength={MAX_QUERY_LENGTH}
+      {isSelecting ? (
+        <SelectionHeader tab={tab} />
+      ) : (
+        <ScreenHeader
+          title={t(
+            tab === 'all' || isSearching
+              ? 'inbox.title'
+              : `verdict.category.${tab}`,
+          )}
+          actions={
+            <>
+              <IconButton
+                variant="bordered"
+                icon={KeyRound}
+                label={t('inbox.openCodes')}
+                onPress={() => navigation.navigate('OtpHub')}
+              />
+              <IconButton
+                variant="bordered"
+                icon={Settings}
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            </>
+          }
         />
+      )}
+      <View style={styles.controls}>
+        <View style={styles.searchRow}>
+          <View style={styles.search}>
+            {' '}
+            <SearchField
+              value={query}
+              onChangeText={setQuery}
+              placeholder={t('inbox.search.placeholder')}
+              maxLength={MAX_QUERY_LENGTH}
+            />
+          </View>
+          {!isSearching && !isSelecting && <InboxMenu tab={tab} />}
+        </View>
         <ImportStatus />
         {!isSearching && (
           <>
@@ -79,19 +94,22 @@ export function InboxLayout({tab, children}: InboxLayoutProps) {
   );
 
   return (
-    <Screen
-      header={header}
-      edges={['top', 'left', 'right']}
-      isKeyboardAvoiding={isSearching}>
-      <View aria-hidden={isSearching} style={styles.tabs}>
-        {children}
-      </View>
-      {isSearching && (
-        <View style={styles.results}>
-          <SearchResults query={query} />
+    <SelectionContext value={selection}>
+      {' '}
+      <Screen
+        header={header}
+        edges={['top', 'left', 'right']}
+        isKeyboardAvoiding={isSearching}>
+        <View aria-hidden={isSearching} style={styles.tabs}>
+          {children}
         </View>
-      )}
-    </Screen>
+        {isSearching && (
+          <View style={styles.results}>
+            <SearchResults query={query} />
+          </View>
+        )}
+      </Screen>
+    </SelectionContext>
   );
 }
 
@@ -102,6 +120,8 @@ const createStyles = ({colors}: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingBottom: spacing.md,
     },
+    searchRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    search: {flex: 1},
     tabs: {flex: 1},
     results: {
       position: 'absolute',

@@ -3,6 +3,7 @@ import type {InboxTab} from '../../domain/thread';
 import {LatestCodeCard} from '../otp-hub/LatestCodeCard';
 import {ArchivedLink} from './ArchivedLink';
 import {COMPOSE_BUTTON_CLEARANCE, ComposeButton} from './ComposeButton';
+import {DraftRows} from './DraftRows';
 import {InboxEmptyState} from './InboxEmptyState';
 import {ThreadList} from './ThreadList';
 
@@ -12,6 +13,7 @@ export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
     <>
       {(tab === 'all' || tab === 'otp') && <LatestCodeCard />}
       {tab === 'all' && <ArchivedLink />}
+      {tab === 'all' && <DraftRows />}
     </>
   );
   return (

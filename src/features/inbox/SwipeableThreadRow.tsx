@@ -1,8 +1,5 @@
 import {useRecyclingState} from '@shopify/flash-list';
 import isEqual from 'fast-deep-equal';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
 import {memo, useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,6 +10,11 @@ import Swipeable, {
 import type {ThreadSummary} from '../../domain/thread';
 import type {Theme} from '../../shared/theme/theme';
 import {useStyles} from '../../shared/theme/useStyles';
+import {
+  getToggleActions,
+  THREAD_ACTION_ICONS,
+  type ThreadAction,
+} from '../common/threadActions';
 import {SwipeActionPane} from './SwipeActionPane';
 import {ThreadRow} from './ThreadRow';
 
@@ -24,35 +26,38 @@ const DRAG_OFFSET = 20;
 interface SwipeableThreadRowProps {
   summary: ThreadSummary;
   today: number;
-  onSetArchived: (threadIds: string[], isArchived: boolean) => void;
-  onDelete: (threadIds: string[]) => void;
+  /** Defined only in selection mode, which turns swipes off. */
+  isSelected?: boolean;
+  onToggleSelection: (threadId: string) => void;
+  onAction: (action: ThreadAction, threadIds: string[]) => void;
 }
 
 /** A swipe to the right archives or unarchives the thread; a swipe to the left deletes it. */
 export const SwipeableThreadRow = memo(function SwipeableThreadRow({
   summary,
   today,
-  onSetArchived,
-  onDelete,
+  isSelected,
+  onToggleSelection,
+  onAction,
 }: SwipeableThreadRowProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {id: threadId, archived} = summary.thread;
+  const threadId = summary.thread.id;
+  const toggles = getToggleActions([summary.thread]);
+  const actions: ThreadAction[] = [...Object.values(toggles), 'delete'];
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The panes mount at the first swipe, which keeps scrolling cheap.
   const [hasSwiped, setHasSwiped] = useRecyclingState(false, [threadId]);
-  const archiveLabel = t(
-    archived ? 'inbox.row.unarchive' : 'inbox.row.archive',
-  );
 
   // FlashList reuses this component for other threads.
   useLayoutEffect(() => swipeableRef.current?.reset(), [threadId]);
 
-  function runThreadAction(actionName: string) {
-    if (actionName === 'archive') {
-      onSetArchived([threadId], !archived);
-    } else if (actionName === 'delete') {
-      onDelete([threadId]);
+  function runAccessibilityAction(actionName: string) {
+    const action = actions.find(name => name === actionName);
+    if (action) {
+      onAction(action, [threadId]);
+    } else if (actionName === 'longpress') {
+      onToggleSelection(threadId);
     }
   }
 
@@ -61,8 +66,9 @@ export const SwipeableThreadRow = memo(function SwipeableThreadRow({
     swipeableRef.current?.close();
     // A recycled row can finish the animation of a swipe on its previous thread.
     if (hasSwiped) {
-      runThreadAction(
-        direction === SwipeDirection.RIGHT ? 'archive' : 'delete',
+      onAction(
+        direction === SwipeDirection.RIGHT ? toggles.archive : 'delete',
+        [threadId],
       );
     }
   }
@@ -70,6 +76,7 @@ export const SwipeableThreadRow = memo(function SwipeableThreadRow({
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={isSelected === undefined}
       leftThreshold={SWIPE_THRESHOLD}
       rightThreshold={SWIPE_THRESHOLD}
       dragOffsetFromLeftEdge={DRAG_OFFSET}
@@ -82,8 +89,8 @@ export const SwipeableThreadRow = memo(function SwipeableThreadRow({
           {hasSwiped && (
             <SwipeActionPane
               side="left"
-              icon={archived ? ArchiveRestore : Archive}
-              label={archiveLabel}
+              icon={THREAD_ACTION_ICONS[toggles.archive]}
+              label={t(`common.threadAction.${toggles.archive}`)}
               tone="primary"
               translation={translation}
             />
@@ -95,8 +102,8 @@ export const SwipeableThreadRow = memo(function SwipeableThreadRow({
           {hasSwiped && (
             <SwipeActionPane
               side="right"
-              icon={Trash}
-              label={t('common.delete')}
+              icon={THREAD_ACTION_ICONS.delete}
+              label={t('common.threadAction.delete')}
               tone="suspicious"
               translation={translation}
             />
@@ -106,12 +113,24 @@ export const SwipeableThreadRow = memo(function SwipeableThreadRow({
       <ThreadRow
         summary={summary}
         today={today}
+        isSelected={isSelected}
+        onToggleSelection={onToggleSelection}
         accessibilityActions={[
-          {name: 'archive', label: archiveLabel},
-          {name: 'delete', label: t('common.delete')},
+          {
+            name: 'longpress',
+            label: t(
+              isSelected
+                ? 'inbox.selection.deselect'
+                : 'inbox.selection.select',
+            ),
+          },
+          ...actions.map(name => ({
+            name,
+            label: t(`common.threadAction.${name}`),
+          })),
         ]}
         onAccessibilityAction={({nativeEvent}) =>
-          runThreadAction(nativeEvent.actionName)
+          runAccessibilityAction(nativeEvent.actionName)
         }
       />
     </Swipeable>

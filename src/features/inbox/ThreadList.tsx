@@ -6,9 +6,9 @@ import type {InboxTab, ThreadFolder, ThreadSummary} from '../../domain/thread';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
 import {useServices} from '../common/ServicesContext';
-import {useArchiveThreads} from '../common/useArchiveThreads';
-import {useDeleteThreads} from '../common/useDeleteThreads';
 import {usePagedQuery} from '../common/usePagedQuery';
+import {useThreadActions} from '../common/useThreadActions';
+import {useSelection} from './SelectionContext';
 import {SwipeableThreadRow} from './SwipeableThreadRow';
 import {useToday} from './useToday';
 
@@ -31,8 +31,8 @@ export function ThreadList({
 }: ThreadListProps) {
   const {threads} = useServices();
   const today = useToday();
-  const archiveThreads = useArchiveThreads();
-  const {deleteThreads, deletionDialog} = useDeleteThreads(tab);
+  const {selectedIds, toggleThread} = useSelection();
+  const {runThreadAction, deletionDialog} = useThreadActions(tab);
   const {items, status, retry, loadNextPage} = usePagedQuery(
     ['threads', folder, tab],
     (cursor: ThreadCursor | null) => threads.listThreads(folder, tab, cursor),
@@ -64,8 +64,13 @@ export function ThreadList({
           <SwipeableThreadRow
             summary={item}
             today={today}
-            onSetArchived={archiveThreads}
-            onDelete={deleteThreads}
+            isSelected={
+              selectedIds.length > 0
+                ? selectedIds.includes(item.thread.id)
+                : undefined
+            }
+            onToggleSelection={toggleThread}
+            onAction={runThreadAction}
           />
         )}
         ListHeaderComponent={header}

@@ -1,5 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import Archive from 'lucide-react-native/icons/archive';
+import Ban from 'lucide-react-native/icons/ban';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Pin from 'lucide-react-native/icons/pin';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -24,7 +27,9 @@ import {useStyles} from '../../shared/theme/useStyles';
 import {SenderAvatar} from '../common/SenderAvatar';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {useDeviceState} from '../common/useDeviceState';
-import {getMessagePreview} from './getMessagePreview';
+import {DraftPreview} from './DraftPreview';
+import {getDraftLabel, getMessagePreview} from './getMessagePreview';
+import {SelectedAvatar} from './SelectedAvatar';
 
 interface ThreadRowProps extends Pick<
   AccessibilityProps,
@@ -34,6 +39,10 @@ interface ThreadRowProps extends Pick<
   today: number;
   /** Makes the row a search result, with these folded terms highlighted. */
   searchTerms?: readonly string[];
+  /** Defined only in selection mode, where a press toggles the row. */
+  isSelected?: boolean;
+  /** Also called by a long press. */
+  onToggleSelection?: (threadId: string) => void;
 }
 
 /** An outgoing message has no verdict, so a reply never labels its recipient as safe. */
@@ -45,6 +54,8 @@ export const ThreadRow = memo(function ThreadRow({
   summary: {thread, message},
   today,
   searchTerms,
+  isSelected,
+  onToggleSelection,
   ...accessibilityProps
 }: ThreadRowProps) {
   const {t} = useTranslation();
@@ -56,40 +67,66 @@ export const ThreadRow = memo(function ThreadRow({
   const name = getThreadName(thread, regionCode);
   const preview = getMessagePreview(message, searchTerms ?? [], t);
   const time = formatListTime(message.timestamp, today);
+  const isUnread = searchTerms ? !message.read : thread.unreadCount > 0;
+  const hasFailed = message.status === 'failed';
+  // An unread message or a failed send matters more than a draft.
+  const showsDraft =
+    thread.draft !== '' && !searchTerms && !isUnread && !hasFailed;
   const category = getCategory(message);
   const isWarnedCode = category === 'otp' && isWarned(message);
-  const isUnread = searchTerms ? !message.read : thread.unreadCount > 0;
-  const isArchivedResult = searchTerms !== undefined && thread.archived;
-  const hasFailed = message.status === 'failed';
+  const markers = [
+    searchTerms &&
+      thread.archived && {Icon: Archive, label: t('inbox.archived.title')},
+    thread.isBlocked && {Icon: Ban, label: t('blocked.title')},
+    thread.isMuted && {Icon: BellOff, label: t('common.threads.muted')},
+    !searchTerms &&
+      thread.isPinned && {Icon: Pin, label: t('common.threads.pinned')},
+  ].filter(marker => !!marker);
   const label = [
     name,
     isUnread && t('inbox.row.unread'),
     category && t(`verdict.category.${category}`),
     isWarnedCode && t('inbox.row.warning'),
     hasFailed && t('inbox.row.notSent'),
-    isArchivedResult && t('inbox.archived.title'),
-    preview,
+    ...markers.map(marker => marker.label),
+    showsDraft ? getDraftLabel(thread.draft, t) : preview,
     time,
   ]
     .filter(Boolean)
     .join(', ');
 
+  const isSelecting = isSelected !== undefined;
+  const toggleSelection =
+    onToggleSelection && (() => onToggleSelection(thread.id));
+
+  function openConversation(): void {
+    navigation.navigate('Conversation', {
+      threadId: thread.id,
+      messageId: message.id,
+    });
+  }
+
   return (
     <Pressable
       {...accessibilityProps}
-      role="button"
+      role={isSelecting ? 'checkbox' : 'button'}
       aria-label={label}
-      onPress={() =>
-        navigation.navigate('Conversation', {
-          threadId: thread.id,
-          messageId: message.id,
-        })
-      }
-      style={({pressed}) => [styles.row, pressed && styles.pressed]}>
-      <SenderAvatar
-        thread={thread}
-        category={isWarnedCode ? 'suspicious' : category}
-      />
+      aria-checked={isSelected}
+      onPress={isSelecting ? toggleSelection : openConversation}
+      onLongPress={toggleSelection}
+      style={({pressed}) => [
+        styles.row,
+        pressed && styles.pressed,
+        isSelected && styles.selected,
+      ]}>
+      {isSelected ? (
+        <SelectedAvatar />
+      ) : (
+        <SenderAvatar
+          thread={thread}
+          category={isWarnedCode ? 'suspicious' : category}
+        />
+      )}
       <View style={styles.lines}>
         <View style={styles.line}>
           <HighlightedText
@@ -101,9 +138,13 @@ export const ThreadRow = memo(function ThreadRow({
             numberOfLines={1}
             style={styles.text}
           />
-          {isArchivedResult && (
-            <Archive size={14} color={colors.textSecondary} />
-          )}
+          {markers.map(marker => (
+            <marker.Icon
+              key={marker.label}
+              size={14}
+              color={colors.textSecondary}
+            />
+          ))}
           <AppText
             variant="caption"
             tone={isUnread ? 'primary' : 'neutral'}
@@ -113,15 +154,19 @@ export const ThreadRow = memo(function ThreadRow({
           {isUnread && <View style={styles.unreadDot} />}
         </View>
         <View style={styles.line}>
-          <HighlightedText
-            text={preview}
-            ranges={searchTerms ? findMatchRanges(preview, searchTerms) : []}
-            variant="bodySmall"
-            tone={isUnread ? undefined : 'neutral'}
-            align="left"
-            numberOfLines={searchTerms ? 2 : 1}
-            style={styles.text}
-          />
+          {showsDraft ? (
+            <DraftPreview draft={thread.draft} />
+          ) : (
+            <HighlightedText
+              text={preview}
+              ranges={searchTerms ? findMatchRanges(preview, searchTerms) : []}
+              variant="bodySmall"
+              tone={isUnread ? undefined : 'neutral'}
+              align="left"
+              numberOfLines={searchTerms ? 2 : 1}
+              style={styles.text}
+            />
+          )}
           {category && <CategoryChip category={category} />}
           {hasFailed && (
             <AppText variant="caption" weight="bold" tone="suspicious">
@@ -145,6 +190,7 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: spacing.md,
     },
     pressed: {backgroundColor: colors.pressed},
+    selected: {backgroundColor: colors.otpContainer},
     lines: {flex: 1, gap: spacing.xs},
     line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     text: {flex: 1},

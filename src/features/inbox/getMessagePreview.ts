@@ -13,3 +13,7 @@ export function getMessagePreview(
     t(message.isMms ? 'inbox.row.mediaMessage' : 'inbox.row.emptyMessage');
   return message.direction === 'out' ? t('inbox.row.outgoing', {text}) : text;
 }
+
+export function getDraftLabel(draft: string, t: TFunction): string {
+  return `${t('inbox.row.draftPrefix')} ${getSnippet(draft, [])}`;
+}

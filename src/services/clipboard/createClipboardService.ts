@@ -56,6 +56,12 @@ export function createClipboardService({
     scheduleClear,
     clearCopiedCode,
 
+    /** Cancels a pending clear, which in the background would erase `text`. */
+    async copyText(text: string): Promise<void> {
+      clipboard.setString(text);
+      await cancelClear();
+    },
+
     /** Resolves to whether the clear was scheduled automatically. */
     async copyCode(code: string): Promise<{isClearScheduled: boolean}> {
       clipboard.setString(code);

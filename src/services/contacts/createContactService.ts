@@ -17,6 +17,7 @@ export function createContactService({
   contacts,
   database,
   device,
+  links,
   work,
 }: ServiceContext) {
   function toContact(source: DeviceContact, phoneNumber: string): Contact {
@@ -75,14 +76,13 @@ export function createContactService({
       if (!hasContactsPermission || getAddressKind(address) !== 'phone') {
         return;
       }
-      const stored = await findContacts(database, [
-        normalizeAddress(address, regionCode),
-      ]);
+      const normalizedAddress = normalizeAddress(address, regionCode);
+      const stored = await findContacts(database, [normalizedAddress]);
       if (stored.length > 0) {
         return;
       }
       // The device's lookup matches loosely, so the contact is stored under its own numbers.
-      const source = await contacts.findContact(address);
+      const source = await contacts.findContact(normalizedAddress);
       if (source) {
         await saveDifferences(
           [],
@@ -90,6 +90,15 @@ export function createContactService({
         );
       }
     },
+
+    /** Opens the dialer without placing the call. */
+    dialNumber: (normalizedAddress: string) =>
+      links.openUrl(`tel:${normalizedAddress}`),
+
+    openContact: (contactId: string) => contacts.openContact(contactId),
+
+    openNewContactForm: (normalizedAddress: string) =>
+      contacts.openNewContactForm(normalizedAddress),
 
     async getContact(normalizedAddress: string): Promise<Contact | null> {
       const [contact] = await findContacts(database, [normalizedAddress]);

@@ -3,11 +3,14 @@ import {
   setDeletionTime,
   type MessageSelection,
 } from '../../database/deletionRepository';
+import {listDrafts} from '../../database/draftRepository';
+import {isImportComplete} from '../../database/syncRepository';
 import type {InboxTab} from '../../domain/thread';
 import {TASK_NAMES} from '../../native/taskNames';
 import type {NotificationService} from '../notifications/createNotificationService';
 import type {ServiceContext} from '../serviceContext';
 import type {StoreWriter} from '../sync/createStoreWriter';
+import {MessagingError} from './MessagingError';
 import {requireRole} from './requireRole';
 
 export type DeletionService = ReturnType<typeof createDeletionService>;
@@ -29,15 +32,24 @@ export function createDeletionService(
   storeWriter: StoreWriter,
 ) {
   return {
-    /** Fixes the messages to delete, so that one which arrives afterwards is spared. */
+    /**
+     * Fixes the messages to delete, so that one which arrives afterwards is spared. Rejects
+     * until the import is complete, because older messages would bring the threads back.
+     */
     async selectThreads(
       threadIds: string[],
       tab: InboxTab,
     ): Promise<ThreadSelection> {
+      if (!(await isImportComplete(database))) {
+        // The import cannot finish without the role, so that refusal comes first.
+        await requireRole(device);
+        throw new MessagingError('importIncomplete');
+      }
       const contents = await listThreadContents(database, threadIds);
       return {
         threadIds,
         messageIds: contents.map(message => message.id),
+        drafts: await listDrafts(database, threadIds),
         exceedsTab:
           tab !== 'all' &&
           contents.some(

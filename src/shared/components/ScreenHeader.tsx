@@ -6,6 +6,8 @@ import {spacing} from '../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
+export const HEADER_HEIGHT = 64;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     paddingVertical: spacing.xs,
   },
   root: {paddingStart: spacing.lg, paddingEnd: spacing.md},

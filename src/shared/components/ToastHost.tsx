@@ -6,6 +6,7 @@ import {ThemeProvider, useTheme} from '../theme/ThemeProvider';
 import {FLOATING_SHADOW} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
 import {Banner} from './Banner';
+import {HEADER_HEIGHT} from './ScreenHeader';
 import {TOAST_TYPE, type ToastContent} from './showToast';
 
 /** Clears the compose bar, and the tab bar with the floating button above it. */
@@ -28,7 +29,7 @@ export function ToastHost() {
         <View style={styles.aboveKeyboard}>
           <Toast
             config={toastConfig}
-            position="bottom"
+            topOffset={insets.top + HEADER_HEIGHT}
             bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
           />
         </View>

@@ -13,13 +13,21 @@ export interface ToastContent {
   action?: Action;
 }
 
+interface ToastOptions extends ToastContent {
+  durationMs?: number;
+  /** `top` is just below the header, which leaves the newest messages of a conversation visible. */
+  position?: 'top' | 'bottom';
+}
+
 /** Replaces the visible toast, if any. */
 export function showToast({
   durationMs,
+  position = 'bottom',
   ...content
-}: ToastContent & {durationMs?: number}): void {
+}: ToastOptions): void {
   Toast.show({
     type: TOAST_TYPE,
+    position,
     props: content,
     visibilityTime:
       durationMs ??

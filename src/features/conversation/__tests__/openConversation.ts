@@ -30,3 +30,8 @@ export function typeText(label: string, text: string): Promise<void> {
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
 }
+
+export async function pressMenuItem(name: string): Promise<void> {
+  await pressControl('More options');
+  await pressControl(name, 'menuitem');
+}

@@ -70,10 +70,19 @@ it('disables Send for an oversized text', async () => {
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
 
-it('asks before leaving with unsent text', async () => {
-  await typeReply();
-  await pressControl('Back');
-  expect(screen.getByText('Discard this message?')).toBeOnTheScreen();
+it('shows a failed send', async () => {
+  const app = await typeReply();
+  app.phone.sender.setNextOutcome('failed');
+  await pressControl('Send');
+  await performAction(() => app.advanceTime(SEND_DURATION_MS));
+  expect(
+    await screen.findByRole('button', {name: /^Not sent/}),
+  ).toBeOnTheScreen();
+});
+
+it('shows a send without a delivery report as sent', async () => {
+  await openConversation({rows: [buildRow({box: 'sent', isDelivered: false})]});
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 
 it('has no input for a sender ID', async () => {

@@ -38,7 +38,7 @@ describe('archive', () => {
     const app = await renderApp({rows: [buildRow()]});
     await runRowAction('archive');
     await pressButton(/^Archived/);
-    await runRowAction('archive');
+    await runRowAction('unarchive');
     expect(await listThreadIds(app)).toHaveLength(1);
   });
 
@@ -63,6 +63,13 @@ describe('delete', () => {
     await screen.findByText('No messages yet');
     await pressButton('Undo');
     expect(await findRow()).toBeOnTheScreen();
+  });
+
+  test('asks to wait while the import is incomplete', async () => {
+    const app = await renderApp({rows: [buildRow()]});
+    app.sql.inspect('UPDATE import_state SET is_complete = 0 RETURNING 1');
+    await runRowAction('delete');
+    expect(await screen.findByText(/still being imported/)).toBeOnTheScreen();
   });
 
   test('explains that it needs the role', async () => {
@@ -105,4 +112,26 @@ describe('delete of a thread with messages outside the tab', () => {
     await pressButton('Delete');
     expect(await listBodies(app)).toEqual([]);
   });
+});
+
+test.each([
+  ['pin', /Pinned/],
+  ['mute', /Muted/],
+  ['markUnread', /Unread/],
+])('the %s accessibility action updates the row', async (actionName, label) => {
+  await renderApp({rows: [buildRow()]});
+  await runRowAction(actionName);
+  expect(await findRow(label)).toBeOnTheScreen();
+});
+
+test('Mark all as read clears the unread rows', async () => {
+  await renderApp({rows: [buildRow({isRead: false})]});
+  await pressButton('More options');
+  await pressControl('menuitem', 'Mark all as read');
+  expect(await findRow(/0101, Safe/)).toBeOnTheScreen();
+});
+
+test('a failed send shows in the row', async () => {
+  await renderApp({rows: [buildRow({box: 'failed'})]});
+  expect(await findRow(/Not sent/)).toBeOnTheScreen();
 });

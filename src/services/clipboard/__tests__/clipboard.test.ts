@@ -83,3 +83,13 @@ describe('the automatic clear', () => {
     expect(JSON.stringify(persisted)).not.toContain(OTP_CODE);
   });
 });
+
+test('copying text cancels the pending clear of a code', async () => {
+  const app = await copyCode({clipboardAutoClear: true});
+
+  await app.services.clipboard.copyText('See you at lunch');
+  app.phone.setForeground(false);
+  await app.advanceTime(HOUR_MS);
+
+  expect(app.phone.clipboard.getText()).toBe('See you at lunch');
+});

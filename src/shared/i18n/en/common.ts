@@ -16,6 +16,9 @@ export const common = {
   actionFailed: 'That didn’t work. Try again in a moment.',
   messagingError: {
     roleRequired: 'Make Textward your SMS app to send or delete texts.',
+    roleRequiredToBlock: 'Make Textward your SMS app to block or unblock.',
+    importIncomplete:
+      'Your older texts are still being imported. You can delete conversations once that’s done.',
     invalidRecipient: 'That number can’t receive texts.',
     emptyBody: 'Write a message first.',
     bodyTooLong: 'That message is too long to send. Shorten it and try again.',
@@ -28,7 +31,21 @@ export const common = {
     openSettings: 'Open settings',
     noTelephony: 'This device can’t send or receive texts.',
   },
+  sim: 'SIM {{slotNumber}}',
+  threadAction: {
+    pin: 'Pin',
+    unpin: 'Unpin',
+    mute: 'Mute',
+    unmute: 'Unmute',
+    markRead: 'Mark as read',
+    markUnread: 'Mark as unread',
+    archive: 'Archive',
+    unarchive: 'Move to Inbox',
+    delete: 'Delete',
+  },
   threads: {
+    pinned: 'Pinned',
+    muted: 'Muted',
     archived_one: 'Conversation archived',
     archived_other: '{{count}} conversations archived',
     unarchived_one: 'Conversation moved to Inbox',

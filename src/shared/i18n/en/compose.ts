@@ -24,12 +24,16 @@ export const compose = {
   bodyLabel: 'Message',
   bodyPlaceholder: 'Text message',
   send: 'Send',
+  sim: {
+    title: 'Send with',
+    change: 'Sending with SIM {{slotNumber}}, {{name}}. Change',
+  },
   segments: '{{remaining}} left · {{count}} SMS',
   overLimit_one: 'Too long by {{count}} character',
   overLimit_other: 'Too long by {{count}} characters',
   discard: {
     title: 'Discard this message?',
-    message: 'What you typed hasn’t been sent.',
+    message: 'What you typed hasn’t been sent or saved.',
     confirm: 'Discard',
     cancel: 'Keep writing',
   },

@@ -7,6 +7,18 @@ export const inbox = {
   compose: 'New message',
   importProgress: '{{importedCount, number}} of {{totalCount, number}}',
   importFailed: 'Some of your messages haven’t been imported yet.',
+  markAllRead: 'Mark all as read',
+  markedRead_zero: 'Nothing unread here',
+  markedRead_one: '{{count, number}} conversation marked as read',
+  markedRead_other: '{{count, number}} conversations marked as read',
+  discardDraft: 'Discard draft to {{name}}',
+  draftDiscarded: 'Draft discarded',
+  selection: {
+    select: 'Select',
+    deselect: 'Deselect',
+    clear: 'Clear selection',
+    count: '{{count, number}} selected',
+  },
   row: {
     unread: 'Unread',
     warning: 'Has warning signs',
@@ -14,8 +26,7 @@ export const inbox = {
     notSent: 'Not sent',
     mediaMessage: 'Media not supported',
     emptyMessage: 'Empty message',
-    archive: 'Archive',
-    unarchive: 'Unarchive',
+    draftPrefix: 'Draft:',
   },
   search: {
     placeholder: 'Search sender or text',

@@ -1,0 +1,44 @@
+import {screen} from '@testing-library/react-native';
+import {
+  BODIES,
+  buildRow,
+  HOUR_MS,
+  START_TIME,
+} from '../../../../dev/testing/factories';
+import {listBodies} from '../../../../dev/testing/queries';
+import {openConversation, pressControl} from './openConversation';
+
+async function pressMessageAction(name: string) {
+  const app = await openConversation({
+    rows: [
+      buildRow({box: 'sent', body: 'Lunch?', date: START_TIME - 2 * HOUR_MS}),
+      buildRow(),
+    ],
+  });
+  await pressControl(/^Safe, .*Show details$/);
+  await pressControl(name);
+  return app;
+}
+
+it('copies the text', async () => {
+  const app = await pressMessageAction('Copy text');
+  expect(app.phone.clipboard.getText()).toBe(BODIES.safe);
+});
+
+it('forwards the text in a new message', async () => {
+  await pressMessageAction('Forward');
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+    BODIES.safe,
+  );
+});
+
+it('deletes only that message', async () => {
+  const app = await pressMessageAction('Delete');
+  expect(await listBodies(app)).toEqual(['Lunch?']);
+});
+
+it('restores the message on Undo', async () => {
+  const app = await pressMessageAction('Delete');
+  await pressControl('Undo');
+  expect(await listBodies(app)).toEqual(['Lunch?', BODIES.safe]);
+});

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getSnippet} from '../../domain/text/getSnippet';
+import {AppText} from '../../shared/components/AppText';
+
+export function DraftPreview({draft}: {draft: string}) {
+  const {t} = useTranslation();
+  return (
+    <AppText
+      variant="bodySmall"
+      tone="neutral"
+      align="left"
+      numberOfLines={1}
+      style={styles.text}>
+      <AppText variant="label" tone="primary">
+        {t('inbox.row.draftPrefix')}
+      </AppText>{' '}
+      {getSnippet(draft, [])}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({text: {flex: 1}});
