@@ -1,16 +1,11 @@
 import {extractOtpCode} from './otp/extractOtpCode';
 import {parseOtpExpirySeconds} from './otp/parseOtpExpiry';
 import {assessRisk} from './risk/assessRisk';
-import {
-  REVIEW_THRESHOLD,
-  SUSPICIOUS_THRESHOLD,
-  type Category,
-  type ClassificationInput,
-  type Verdict,
-} from './verdict';
+import {getRiskCategory} from './risk/getRiskCategory';
+import type {ClassificationInput, Verdict} from './verdict';
 
 /** Increment when a rule changes a verdict: stored local verdicts are then recomputed. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
 
 /** Classifies an incoming message from its text and sender alone. */
 export function classifyMessageLocally(input: ClassificationInput): Verdict {
@@ -30,11 +25,4 @@ export function classifyMessageLocally(input: ClassificationInput): Verdict {
     otpPurpose: null,
     doNotShare: false,
   };
-}
-
-function getRiskCategory(riskScore: number): Category {
-  if (riskScore >= SUSPICIOUS_THRESHOLD) {
-    return 'suspicious';
-  }
-  return riskScore >= REVIEW_THRESHOLD ? 'review' : 'safe';
 }

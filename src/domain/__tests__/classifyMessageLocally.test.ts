@@ -14,6 +14,7 @@ describe('classifyMessageLocally', () => {
     ['Photos: bit.ly/a1', 'HDFC8K', 55, 'review'],
     ['Account blocked, pay now', 'HDFC8K', 65, 'suspicious'],
     ['Account blocked, pay now: bit.ly/a1', null, 70, 'suspicious'],
+    ['Account blocked, pay now: bit.ly/a1', '+14155550132', 70, 'suspicious'],
     ['Account blocked, pay now: bit.ly/a1', 'HDFC8K', 95, 'suspicious'],
   ])('scores %j from %j as %i, %s', (text, sender, riskScore, category) => {
     expect(classifyText(text, sender)).toMatchObject({riskScore, category});

@@ -1,50 +1,78 @@
+import {findDisguisedLinks} from '../links/findDisguisedLinks';
 import {findLinks} from '../links/findLinks';
 import type {Link} from '../links/link';
 import {foldText} from '../text/foldText';
 import type {ClassificationInput} from '../verdict';
-import {ENGLISH_PHRASES} from './phrases/english';
+import {getSenderRole, isStranger} from './getSenderRole';
+import {classifyHost} from './hosts/classifyHost';
+import type {MessageAnalysis, MessageWording} from './messageAnalysis';
 import {
-  buildPhraseIndex,
-  matchPhrases,
-  type PhraseMatch,
-} from './phrases/phraseIndex';
+  findAllPhrases,
+  findBasePhrases,
+  findPhrase,
+} from './phrases/findPhrases';
 import {tokenize} from './tokenize';
 
-/** What the signals read. It is computed once per message. */
-export interface MessageAnalysis extends ClassificationInput {
-  webLinks: Link[];
-  /** `text` with each link replaced by spaces, so that no word of a link counts as a phrase. */
-  prose: string;
-  /** The tokens of the folded `prose`. */
-  tokens: string[];
-  phrases: PhraseMatch[];
-}
+const PHONE_NUMBER = /\+?\(?\d(?:[ ().-]{0,2}\d){9,13}/;
+/** Numbers in the original toll-free range are scarce, so established companies hold them. */
+const COMPANY_HOTLINE = /^\+?[01]?[ (.-]*800/;
+/** A browser ignores what precedes the @ in https://bank.example@other.example. */
+const USER_INFO = /^https?:\/\/[^/?#]*@/;
 
-const PHRASE_INDEX = buildPhraseIndex([ENGLISH_PHRASES]);
-
-export function analyzeMessage({
-  text,
-  sender,
-  isKnownSender,
-}: ClassificationInput): MessageAnalysis {
-  const links = findLinks(text);
-  const prose = maskLinks(text, links);
+export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
+  const {text, sender} = input;
+  const disguisedLinks = findDisguisedLinks(text);
+  const textWithoutDisguises = maskLinks(text, disguisedLinks);
+  const plainLinks = findLinks(textWithoutDisguises);
+  const prose = maskLinks(textWithoutDisguises, plainLinks);
   const tokens = tokenize(foldText(prose));
+  const senderRole = getSenderRole(input);
+  const canHavePretext =
+    senderRole !== 'contact' &&
+    (isStranger(senderRole) || prose !== text || PHONE_NUMBER.test(prose));
+  const phrases = canHavePretext
+    ? findAllPhrases(tokens)
+    : findBasePhrases(tokens);
+  const wording = {sender, senderRole, prose, tokens, phrases};
+  const webLinks = [...plainLinks, ...disguisedLinks]
+    .filter(link => link.kind === 'web')
+    .map(link => ({
+      ...link,
+      hostClass: classifyHost(link, wording),
+      isDisguised: disguisedLinks.includes(link) || USER_INFO.test(link.url),
+    }));
   return {
-    text,
     sender,
-    isKnownSender,
-    webLinks: links.filter(link => link.kind === 'web'),
+    senderRole,
     prose,
     tokens,
-    phrases: matchPhrases(PHRASE_INDEX, tokens),
+    phrases,
+    webLinks,
+    unverifiedLinks: webLinks.filter(
+      ({hostClass}) => hostClass !== 'official' && hostClass !== 'senderOwned',
+    ),
+    callbackAddress: findCallbackAddress(wording, plainLinks),
   };
 }
 
 function maskLinks(text: string, links: Link[]): string {
   let prose = '';
   for (const {start, end} of links) {
-    prose += text.slice(prose.length, start) + ' '.repeat(end - start);
+    prose = (prose + text.slice(prose.length, start)).padEnd(end);
   }
   return prose + text.slice(prose.length);
+}
+
+function findCallbackAddress(
+  wording: MessageWording,
+  links: Link[],
+): string | null {
+  if (!findPhrase(wording, 'contactRequest')) {
+    return null;
+  }
+  const phoneNumber = PHONE_NUMBER.exec(wording.prose)?.[0];
+  if (phoneNumber !== undefined) {
+    return COMPANY_HOTLINE.test(phoneNumber) ? null : phoneNumber;
+  }
+  return links.find(link => link.kind === 'email')?.text ?? null;
 }

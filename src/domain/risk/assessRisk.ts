@@ -4,8 +4,8 @@ import {
   type Verdict,
 } from '../verdict';
 import {analyzeMessage} from './analyzeMessage';
-import {RISK_SIGNALS} from './signals/riskSignals';
-import type {Finding} from './signals/riskSignal';
+import type {Finding, SignalContext} from './signals/riskSignal';
+import {selectSignals} from './signals/riskSignals';
 
 export type RiskAssessment = Pick<
   Verdict,
@@ -18,25 +18,22 @@ export function assessRisk(
   {isOtp}: {isOtp: boolean},
 ): RiskAssessment {
   const analysis = analyzeMessage(input);
+  const context: SignalContext = {isOtp, earlierFindings: []};
+  let points = 0;
+  for (const detectSignal of selectSignals(analysis)) {
+    const findings = detectSignal(analysis, context);
+    if (findings.length > 0) {
+      points += Math.max(...findings.map(finding => finding.points));
+      context.earlierFindings.push(...findings);
+    }
+  }
   const assessment: RiskAssessment = {
-    riskScore: 0,
+    riskScore: Math.min(points, MAX_RISK_SCORE),
     reasons: [],
     reasonEvidence: {},
     riskyLinks: [],
   };
-  for (const signal of RISK_SIGNALS) {
-    if (isOtp && !signal.appliesToOtp) {
-      continue;
-    }
-    const findings = signal.detect(analysis);
-    if (findings.length > 0) {
-      assessment.riskScore = Math.min(
-        assessment.riskScore + signal.points,
-        MAX_RISK_SCORE,
-      );
-      findings.forEach(finding => addFinding(assessment, finding));
-    }
-  }
+  context.earlierFindings.forEach(finding => addFinding(assessment, finding));
   return assessment;
 }
 

@@ -1,12 +1,12 @@
 import {foldText} from '../text/foldText';
 import {mapToOriginalRanges} from '../text/mapToOriginalRanges';
-import type {MessageAnalysis} from './analyzeMessage';
+import type {MessageWording} from './messageAnalysis';
 import type {PhraseMatch} from './phrases/phraseIndex';
 
 /** Returns `phrase` as the message spells it. */
 export function quotePhrase(
-  {prose, tokens}: MessageAnalysis,
-  phrase: PhraseMatch,
+  {prose, tokens}: MessageWording,
+  phrase: Pick<PhraseMatch, 'start' | 'end'>,
 ): string {
   const foldedProse = foldText(prose);
   const foldedRange = {start: 0, end: 0};

@@ -17,6 +17,7 @@ const TOKENS = new RegExp(
   'g',
 );
 
+const UNSPACED_TOKEN = new RegExp(UNSPACED_CHARACTER);
 const SENTENCE_ENDS = new Set(['.', '!', '?', ';', '\n', '\u0964', '\u3002']);
 
 /**
@@ -29,6 +30,10 @@ export function tokenize(foldedText: string): string[] {
 
 export function isSentenceEnd(token: string): boolean {
   return SENTENCE_ENDS.has(token);
+}
+
+export function isUnspacedCharacter(token: string): boolean {
+  return UNSPACED_TOKEN.test(token);
 }
 
 export function isNumber(token: string): boolean {

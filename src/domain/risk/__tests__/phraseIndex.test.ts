@@ -10,6 +10,10 @@ test.each([
   ['act now fast?', 'act now fast', ['act now fast', 'act now']],
   ['Último aviso', 'ultimo aviso', ['ultimo aviso']],
   ['紧急', '这是紧急通知', ['紧 急']],
+  ['card * locked', 'card is now locked', ['card is now locked']],
+  ['card * locked', 'card locked', ['card locked']],
+  ['card * locked', 'a card. door locked', []],
+  ['card * locked', 'card a b c d e f g locked', []],
   ['act now', 'react nowhere', []],
   ['act now', 'a class act. now go', []],
 ])('pattern %j in %j matches %j', (pattern, text, expected) => {

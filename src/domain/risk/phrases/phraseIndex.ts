@@ -1,5 +1,10 @@
 import {foldText} from '../../text/foldText';
-import {isNumber, tokenize} from '../tokenize';
+import {
+  isNumber,
+  isSentenceEnd,
+  isUnspacedCharacter,
+  tokenize,
+} from '../tokenize';
 import type {PhraseGroup, PhraseList} from './phraseList';
 
 /** A phrase at token indexes `start` to `end`, exclusive. */
@@ -12,11 +17,22 @@ export interface PhraseMatch {
 /** A state of the automaton that matches all patterns; the root is the index itself. */
 export interface PhraseIndex {
   transitions: Map<string, PhraseIndex[]>;
+  /** The states that follow a `*` slot. */
+  gapTargets: PhraseIndex[];
   /** The group of the pattern that is complete in this state. */
   group: PhraseGroup | null;
 }
 
+interface Search {
+  tokens: string[];
+  matches: PhraseMatch[];
+}
+
 const NUMBER_WILDCARD = '#';
+const GAP_WILDCARD = '*';
+const MAX_GAP_WORD_COUNT = 6;
+/** In scripts written without spaces, a token is one character. */
+const MAX_GAP_CHARACTER_COUNT = 16;
 
 /** Indexes patterns by token, so that a word that starts no phrase costs one lookup. */
 export function buildPhraseIndex(phraseLists: PhraseList[]): PhraseIndex {
@@ -38,39 +54,76 @@ export function matchPhrases(
   index: PhraseIndex,
   tokens: string[],
 ): PhraseMatch[] {
-  const matches: PhraseMatch[] = [];
-  function collectMatches(state: PhraseIndex, start: number, end: number) {
-    if (state.group) {
-      matches.push({group: state.group, start, end});
-    }
-    const token = tokens[end] ?? '';
-    const visitState = (next: PhraseIndex) =>
-      collectMatches(next, start, end + 1);
-    state.transitions.get(token)?.forEach(visitState);
-    if (isNumber(token)) {
-      state.transitions.get(NUMBER_WILDCARD)?.forEach(visitState);
+  const search: Search = {tokens, matches: []};
+  for (let start = 0; start < tokens.length; start++) {
+    const token = tokens[start] ?? '';
+    // Words sort after digits, so most tokens skip the call to `isNumber`.
+    if (index.transitions.has(token) || (token < 'a' && isNumber(token))) {
+      collectMatches(search, index, start, start);
     }
   }
+  return search.matches.sort(comparePhrases);
+}
 
-  tokens.forEach((token, start) => {
-    if (index.transitions.has(token) || isNumber(token)) {
-      collectMatches(index, start, start);
+function comparePhrases(a: PhraseMatch, b: PhraseMatch): number {
+  return a.start - b.start || b.end - a.end;
+}
+
+function collectMatches(
+  search: Search,
+  state: PhraseIndex,
+  start: number,
+  end: number,
+): void {
+  const {tokens, matches} = search;
+  if (state.group) {
+    matches.push({group: state.group, start, end});
+  }
+  const token = tokens[end];
+  if (token === undefined) {
+    return;
+  }
+  state.transitions
+    .get(token)
+    ?.forEach(next => collectMatches(search, next, start, end + 1));
+  if (token < 'a' && isNumber(token)) {
+    state.transitions
+      .get(NUMBER_WILDCARD)
+      ?.forEach(next => collectMatches(search, next, start, end + 1));
+  }
+  if (state.gapTargets.length > 0) {
+    const lastIndex =
+      end +
+      (isUnspacedCharacter(token)
+        ? MAX_GAP_CHARACTER_COUNT
+        : MAX_GAP_WORD_COUNT);
+    for (
+      let next = end;
+      next <= lastIndex && !isSentenceEnd(tokens[next] ?? '.');
+      next++
+    ) {
+      state.gapTargets.forEach(target =>
+        collectMatches(search, target, start, next),
+      );
     }
-  });
-  return matches.sort((a, b) => a.start - b.start || b.end - a.end);
+  }
 }
 
 function createState(): PhraseIndex {
-  return {transitions: new Map(), group: null};
+  return {transitions: new Map(), gapTargets: [], group: null};
 }
 
 /** Adds `slot` after each of `sources`, and returns the states in which it can end. */
 function addSlot(sources: PhraseIndex[], slot: string): PhraseIndex[] {
+  const endState = createState();
+  if (slot === GAP_WILDCARD) {
+    sources.forEach(source => source.gapTargets.push(endState));
+    return [endState];
+  }
   const isOptional = slot.endsWith('?');
   const alternatives = foldText(isOptional ? slot.slice(0, -1) : slot).split(
     '|',
   );
-  const endState = createState();
   for (const tokens of alternatives.map(tokenize)) {
     let states = sources;
     tokens.forEach((token, tokenIndex) => {

@@ -1,143 +1,55 @@
-import type {MessageAnalysis} from '../analyzeMessage';
+import {isStranger} from '../getSenderRole';
+import {isInstruction} from '../isInstruction';
+import type {MessageAnalysis} from '../messageAnalysis';
+import {findPhrase} from '../phrases/findPhrases';
 import type {PhraseMatch} from '../phrases/phraseIndex';
-import {quotePhrase} from '../quotePhrase';
-import {isSentenceEnd} from '../tokenize';
-import type {RiskSignal} from './riskSignal';
+import {createPhraseFinding} from './findings';
+import type {Finding, SignalContext} from './riskSignal';
 
-/** Earlier in the clause, these make the phrase advice: "never share", "if anyone asks you to". */
-const ADVICE_WORDS = new Set([
-  'not',
-  'never',
-  "don't",
-  'dont',
-  "won't",
-  'wont',
-  "shouldn't",
-  "doesn't",
-  'nt',
-  'dnt',
-  'donot',
-  'nobody',
-  'neither',
-  'nor',
-  'anyone',
-  'someone',
-  'scammers',
-  'fraudsters',
-]);
-
-/** Directly before the verb, these make someone other than the reader its subject. */
-const OTHER_SUBJECT_WORDS = new Set([
-  'i',
-  'we',
-  'they',
-  'will',
-  "i'll",
-  "we'll",
-  "they'll",
-  "can't",
-  'cannot',
-  "couldn't",
-  'unable',
-  'failed',
-  'automatically',
-  'auto',
-]);
-
-/** These start a new clause, which an earlier negation does not reach. */
-const CLAUSE_START_WORDS = new Set([
-  ',',
-  'just',
-  'but',
-  'so',
-  'please',
-  'pls',
-  'kindly',
-]);
-
-/** After these, a comma continues a list of verbs: "never disclose, share or forward". */
-const LIST_WORDS = new Set([
-  'never',
-  'ever',
-  'disclose',
-  'reveal',
-  'share',
-  'forward',
-  'send',
-  'give',
-  'tell',
-  'call',
-  'text',
-  'email',
-  'sms',
-]);
-
+const POINTS = 40;
 const SENDER_PRONOUNS = new Set(['me', 'us']);
-const MAX_CLAUSE_TOKEN_COUNT = 20;
 
 /** The message asks its reader to hand over a code. */
-export const codeRequestSignal: RiskSignal = {
-  points: 40,
-  appliesToOtp: true,
-  detect(analysis) {
-    const {phrases, tokens} = analysis;
-    const request = phrases.find(
-      phrase =>
-        refersToCode(analysis, phrase) &&
-        isInstruction(tokens, phrase.start) &&
-        !isCourierHandover(analysis, phrase),
-    );
-    return request
-      ? [{reason: 'code_request', evidence: quotePhrase(analysis, request)}]
-      : [];
-  },
-};
-
-/** "Send me the code" names the code; "send it to me" needs a code elsewhere in the message. */
-function refersToCode(
-  {phrases}: MessageAnalysis,
-  phrase: PhraseMatch,
-): boolean {
-  return (
-    phrase.group === 'codeRequest' ||
-    (phrase.group === 'pronounRequest' &&
-      phrases.some(({group}) => group === 'codeMention'))
+export function detectCodeRequest(
+  analysis: MessageAnalysis,
+  {isOtp}: SignalContext,
+): Finding[] {
+  const {phrases, tokens} = analysis;
+  const requests = phrases.filter(
+    ({group}) => group === 'codeRequest' || group === 'pronounRequest',
   );
+  if (requests.length === 0) {
+    return [];
+  }
+  const mentionsCode = findPhrase(analysis, 'codeMention') !== undefined;
+  // Businesses send codes to be told to a courier or a cashier, but never to "me" or "us".
+  const isHandover =
+    findPhrase(analysis, 'courierMention') !== undefined ||
+    (isOtp && !isStranger(analysis.senderRole));
+  const request = requests.find(
+    phrase =>
+      (mentionsCode || impliesOneTimeCode(analysis, phrase)) &&
+      isInstruction(tokens, phrase.start) &&
+      (!isHandover || namesSender(tokens, phrase)),
+  );
+  return request
+    ? [
+        createPhraseFinding(analysis, request, {
+          reason: 'code_request',
+          points: POINTS,
+        }),
+      ]
+    : [];
 }
 
-/** A delivery code is meant to be told to the courier, but never to "me" or "us". */
-function isCourierHandover(
-  {phrases, tokens}: MessageAnalysis,
-  {start, end}: PhraseMatch,
+/** "Send it to me" names no code, and a contact's "send me the code" may mean the door's. */
+function impliesOneTimeCode(
+  {senderRole}: MessageAnalysis,
+  {group}: PhraseMatch,
 ): boolean {
-  return (
-    phrases.some(({group}) => group === 'courierMention') &&
-    !tokens.slice(start, end).some(token => SENDER_PRONOUNS.has(token))
-  );
+  return group === 'codeRequest' && senderRole !== 'contact';
 }
 
-/** Whether the verb at `verbIndex` tells the reader to act, rather than warns or reports. */
-function isInstruction(tokens: string[], verbIndex: number): boolean {
-  if (OTHER_SUBJECT_WORDS.has(tokens[verbIndex - 1] ?? '')) {
-    return false;
-  }
-  const firstIndex = Math.max(0, verbIndex - MAX_CLAUSE_TOKEN_COUNT);
-  for (let index = verbIndex - 1; index >= firstIndex; index--) {
-    const token = tokens[index] ?? '';
-    const previousToken = tokens[index - 1] ?? '';
-    if (
-      ADVICE_WORDS.has(token) ||
-      (previousToken === 'no' && token === 'one')
-    ) {
-      return false;
-    }
-    const continuesList = token === ',' && LIST_WORDS.has(previousToken);
-    if (
-      isSentenceEnd(token) ||
-      (CLAUSE_START_WORDS.has(token) && !continuesList)
-    ) {
-      return true;
-    }
-  }
-  return true;
+function namesSender(tokens: string[], {start, end}: PhraseMatch): boolean {
+  return tokens.slice(start, end).some(token => SENDER_PRONOUNS.has(token));
 }

@@ -1,9 +1,11 @@
 import {getAddressKind} from '../../address/getAddressKind';
 import {normalizeSenderId} from '../../address/normalizeSenderId';
-import {BANK_NAMES} from '../bankNames';
+import {BANK_NAMES} from '../brands/bankNames';
 import {getSkeleton} from '../getSkeleton';
-import type {RiskSignal} from './riskSignal';
+import type {MessageAnalysis} from '../messageAnalysis';
+import type {Finding, SignalContext} from './riskSignal';
 
+const POINTS = 25;
 const BANK_SUFFIXES = ['', 'BK', 'BNK', 'BANK'];
 const MIN_NAME_LENGTH = 3;
 const MIN_EMBEDDED_NAME_LENGTH = 4;
@@ -24,17 +26,17 @@ const SKELETON_PREFIXES = new Set(
 const DISGUISED_CHARACTER = /[^A-Za-z ._-]|[A-Z]{2}l/;
 
 /** An alphanumeric sender that spells a bank's name with lookalike characters. */
-export const lookalikeSenderSignal: RiskSignal = {
-  points: 25,
-  appliesToOtp: false,
-  detect({sender}) {
-    return sender &&
-      getAddressKind(sender) === 'senderId' &&
-      imitatesBank(sender)
-      ? [{reason: 'lookalike_sender', evidence: sender}]
-      : [];
-  },
-};
+export function detectLookalikeSender(
+  {sender}: MessageAnalysis,
+  {isOtp}: SignalContext,
+): Finding[] {
+  return !isOtp &&
+    sender &&
+    getAddressKind(sender) === 'senderId' &&
+    imitatesBank(sender)
+    ? [{reason: 'lookalike_sender', points: POINTS, evidence: sender}]
+    : [];
+}
 
 function imitatesBank(sender: string): boolean {
   const senderId = normalizeSenderId(

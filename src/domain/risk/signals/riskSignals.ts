@@ -1,18 +1,61 @@
-import {codeRequestSignal} from './codeRequestSignal';
-import {createPhraseSignal} from './createPhraseSignal';
-import {hiddenDestinationSignal} from './hiddenDestinationSignal';
-import {lookalikeSenderSignal} from './lookalikeSenderSignal';
+import type {MessageAnalysis} from '../messageAnalysis';
+import {detectBrandMismatch} from './brandMismatchSignal';
+import {detectCodeRequest} from './codeRequestSignal';
+import {detectDetailsRequest} from './detailsRequestSignal';
+import {detectDisguisedText} from './disguisedTextSignal';
+import {
+  detectAppDownload,
+  detectDeceptiveHost,
+  detectDisguisedLink,
+  detectHiddenDestination,
+  detectThrowawayLink,
+} from './linkSignals';
+import {detectLookalikeSender} from './lookalikeSenderSignal';
+import {detectPaymentRequest, detectUrgency} from './pressureSignals';
+import {detectPretext} from './pretextSignal';
 import type {RiskSignal} from './riskSignal';
+import {
+  detectCallback,
+  detectNewNumber,
+  detectStrangerLink,
+} from './strangerSignals';
 
-/** Every signal, in the order in which its reasons are listed. */
-export const RISK_SIGNALS: readonly RiskSignal[] = [
-  hiddenDestinationSignal,
-  createPhraseSignal({group: 'urgency', reason: 'urgency', points: 20}),
-  createPhraseSignal({
-    group: 'paymentRequest',
-    reason: 'payment_request',
-    points: 20,
-  }),
-  lookalikeSenderSignal,
-  codeRequestSignal,
+/** Every signal, in the order in which it runs and its reasons are listed. */
+const RISK_SIGNALS: readonly RiskSignal[] = [
+  // The four base signals apply to every sender, and come first so that they keep their points.
+  detectHiddenDestination,
+  detectUrgency,
+  detectPaymentRequest,
+  detectLookalikeSender,
+
+  detectCodeRequest,
+  detectDeceptiveHost,
+  detectAppDownload,
+  detectDisguisedLink,
+  detectDisguisedText,
+  detectBrandMismatch,
+
+  // These depend on the findings above them.
+  detectPretext,
+  detectDetailsRequest,
+  detectNewNumber,
+  detectThrowawayLink,
+  detectCallback,
+  detectStrangerLink,
 ];
+
+/** The only signals that need neither a phrase nor a link. */
+const SPELLING_SIGNALS: readonly RiskSignal[] = [
+  detectLookalikeSender,
+  detectDisguisedText,
+];
+
+/** Returns the signals that can trigger on `analysis`. For most messages these are few. */
+export function selectSignals({
+  phrases,
+  webLinks,
+}: MessageAnalysis): readonly RiskSignal[] {
+  return phrases.length > 0 || webLinks.length > 0
+    ? RISK_SIGNALS
+    : SPELLING_SIGNALS;
+}

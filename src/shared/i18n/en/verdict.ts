@@ -47,8 +47,8 @@ export const verdict = {
       detail: 'Scammers like to carry on where your carrier can’t stop them',
     },
     unknown_sender_link: {
-      title: 'Link from an unsaved number',
-      detail: 'It comes from an ordinary number that isn’t in your contacts',
+      title: 'Link from a private number',
+      detail: 'Companies rarely send links from an ordinary phone number',
     },
     email_sender_link: {
       title: 'Link from an email address',

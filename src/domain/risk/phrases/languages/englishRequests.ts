@@ -1,4 +1,4 @@
-import type {PhraseList} from './phraseList';
+import type {PhraseList} from '../phraseList';
 
 const CURRENCY = '$|£|€|₹|₱|rs|rs.|inr|usd|gbp|eur|php';
 const DETERMINER = 'the|your|ur|a|an|this|that';
@@ -9,9 +9,14 @@ const SECRET = 'code|otp|passcode|pin';
 const SECRET_QUALIFIER =
   '#-digit|six-digit|four-digit|verification|security|confirmation|login|one-time|sms|otp|whatsapp|google';
 const SECRET_NOUN_PHRASE = `the|your|ur|this|that? ${SECRET_QUALIFIER}? ${SECRET}`;
+const REVIEW =
+  'update|verify|confirm|validate|reconfirm|re-enter|enter|provide|submit|correct|complete|fill-in|reverify|re-verify';
+const DETAILS_QUALIFIER =
+  'account|bank|banking|personal|security|login|address|delivery|shipping|contact|tax|kyc';
 const DISCLOSE = 'send|tell|forward|share|give|text|read';
 
-export const ENGLISH_PHRASES: PhraseList = {
+/** What an English message asks its reader to do. */
+export const ENGLISH_REQUESTS: PhraseList = {
   urgency: [
     'urgent|urgently|immediately|immediate-action|asap',
     'blocked|suspended|deactivated|suspension|deactivation',
@@ -65,8 +70,37 @@ export const ENGLISH_PHRASES: PhraseList = {
     'can|could|would you|u please|pls? send|forward|share it',
   ],
   courierMention: [
-    'courier|driver|rider|captain|technician',
+    'courier|driver|rider|captain|technician|engineer|installer|cashier',
     'delivery|pickup agent|partner|executive|associate|person|boy|driver',
     'at|on|upon|during the-time-of? delivery|pickup',
+  ],
+  secretRequest: [
+    `${DISCLOSE}|provide|reply-with me|us? your|ur * cvv|cvc|card-number|atm-pin|upi-pin|mpin|ssn|social-security-number|banking-password|seed-phrase|recovery-phrase`,
+    'send|provide|reply-with us? your|ur? full? name * age|occupation|country|bank-details',
+  ],
+  detailsRequest: [
+    `${REVIEW} your|ur|the? ${DETAILS_QUALIFIER}? details|detail|information|info|identity|credentials|records|documents|document`,
+    `${REVIEW}|link|upload your|ur|the? kyc|ekyc|pan|pancard|aadhaar|aadhar|ssn|password|cvv|card-number|seed-phrase|recovery-phrase`,
+    `${REVIEW} your|ur|the? correct|complete|full? delivery|shipping|home|mailing? address`,
+  ],
+  threat: [
+    'arrest-warrant|warrant-for|be-arrested|lawsuit|prosecution|legal-action|legal-proceedings',
+    'electricity|power * disconnected|disconnect * tonight|today',
+    'electricity|electric|power officer',
+    'kyc|ekyc * expired|expire|suspended|pending|blocked|block|incomplete',
+    'sim|ssn|social-security * suspended|blocked|block|deactivated|compromised',
+    'your * virus|malware|hacked|infected',
+    'warranty * expire|expired|expiring',
+    'complete|update your? kyc',
+    'norton|mcafee|geek-squad * renewed|charged|renewal',
+  ],
+  contactRequest: [
+    'call|calling|ring|phone|dial|contact|whatsapp|telegram|viber|helpline|reach',
+    'text|txt|send|email|mail * to|at|on',
+  ],
+  linkActivation: [
+    'reply * y|yes|1 * exit|reopen|re-open|activate-the-link',
+    'exit|close the|this? text? sms|message * reopen|re-open|open-it-again',
+    'copy * link|url|it * safari',
   ],
 };
