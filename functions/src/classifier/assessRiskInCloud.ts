@@ -1,0 +1,104 @@
+import {analyzeMessage} from '../../../src/domain/risk/analyzeMessage';
+import {
+  assessRisk,
+  type RiskAssessment,
+} from '../../../src/domain/risk/assessRisk';
+import type {MessageAnalysis} from '../../../src/domain/risk/messageAnalysis';
+import {quotePhrase} from '../../../src/domain/risk/quotePhrase';
+import type {ReasonCode} from '../../../src/domain/risk/reasonCodes';
+import {
+  MAX_RISK_SCORE,
+  REVIEW_THRESHOLD,
+  type ClassificationInput,
+} from '../../../src/domain/verdict';
+import {getContextPoints, isStrangerRequest} from './messageContext';
+import {
+  findStrongestPhrase,
+  scoreWording,
+  type WordingModel,
+  type WordingModels,
+} from './wording/wordingModel';
+
+const POINTS_PER_LOG_ODDS = 15;
+
+/** A scammer can copy genuine wording, so wording never clears a warning that has one of these. */
+const CONCLUSIVE_REASONS: readonly ReasonCode[] = [
+  'ip_link',
+  'lookalike_link',
+  'app_download',
+  'lookalike_sender',
+  'code_request',
+  'new_number_pretext',
+];
+
+/** Combines the local signals with the wording model and the context of the message. */
+export function assessRiskInCloud(
+  input: ClassificationInput,
+  {isOtp, models}: {isOtp: boolean; models: WordingModels},
+): RiskAssessment {
+  const signals = assessRisk(input, {isOtp});
+  const analysis = analyzeMessage(input);
+  const model =
+    !isOtp && isStrangerRequest(analysis) ? models.stranger : models.general;
+  const wordingPoints = getWordingPoints(model, analysis);
+  const points = signals.riskScore + wordingPoints + getContextPoints(analysis);
+  const riskScore = Math.min(
+    Math.max(Math.round(points), getMinimumScore(signals)),
+    MAX_RISK_SCORE,
+  );
+  const assessment = {...signals, riskScore};
+
+  if (riskScore >= REVIEW_THRESHOLD) {
+    return wordingPoints > 0
+      ? addScamWording(assessment, model, analysis)
+      : assessment;
+  }
+  const isClearedByWording =
+    signals.riskScore >= REVIEW_THRESHOLD && wordingPoints < 0;
+  return {
+    ...assessment,
+    reasons: isClearedByWording
+      ? ['service_wording', ...signals.reasons]
+      : signals.reasons,
+    riskyLinks: [],
+  };
+}
+
+/** A contact who talks about prizes or banks is not a scammer, unless the text has a link to follow. */
+function getWordingPoints(
+  model: WordingModel,
+  analysis: MessageAnalysis,
+): number {
+  const points = POINTS_PER_LOG_ODDS * scoreWording(model, analysis.tokens);
+  const isContactTalk =
+    analysis.senderRole === 'contact' && analysis.unverifiedLinks.length === 0;
+  return isContactTalk ? Math.min(points, 0) : points;
+}
+
+function getMinimumScore({reasons, riskScore}: RiskAssessment): number {
+  return reasons.some(reason => CONCLUSIVE_REASONS.includes(reason))
+    ? riskScore
+    : 0;
+}
+
+function addScamWording(
+  assessment: RiskAssessment,
+  model: WordingModel,
+  analysis: MessageAnalysis,
+): RiskAssessment {
+  const evidence = quotePhrase(
+    analysis,
+    findStrongestPhrase(model, analysis.tokens),
+  );
+  return {
+    riskScore: assessment.riskScore,
+    reasons: [...assessment.reasons, 'scam_wording'],
+    reasonEvidence: {...assessment.reasonEvidence, scam_wording: evidence},
+    riskyLinks: [
+      ...new Set([
+        ...assessment.riskyLinks,
+        ...analysis.unverifiedLinks.map(link => link.text),
+      ]),
+    ],
+  };
+}
