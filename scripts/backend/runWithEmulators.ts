@@ -2,6 +2,7 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 import {getEmulatorConfig} from '../../dev/backend/emulatorConfig';
 import {getLogPath} from '../../dev/testing/emulatorPaths';
+import {clearTokenRevocations} from './clearTokenRevocations';
 import {startEmulators} from './startEmulators';
 
 interface RunOptions {
@@ -44,6 +45,7 @@ async function runCommand({
   try {
     // The CLI leaves Firestore running when it is interrupted during its start.
     await emulators.ready;
+    await clearTokenRevocations(config);
     if (!interruption.signal.aborted) {
       console.log(`Functions: ${config.functionsUrl}`);
       await concurrently([{command, env: {EMULATOR_PORT_OFFSET: portOffset}}], {
