@@ -1,5 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {formatAddress} from '../../domain/address/formatAddress';
 import {getAddressKind} from '../../domain/address/getAddressKind';
 import {hasSingleSender, type Thread} from '../../domain/thread';
@@ -13,6 +14,9 @@ import {useDeviceState} from '../common/useDeviceState';
 import {useRunAction} from '../common/useRunAction';
 import {ConversationMenu} from './ConversationMenu';
 
+/** Below this width a whole phone number fits beside the call button only without the avatar. */
+const MIN_WIDTH_FOR_AVATAR = 360;
+
 export function ConversationHeader({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const {contacts} = useServices();
@@ -23,6 +27,8 @@ export function ConversationHeader({thread}: {thread: Thread}) {
   const addressKind = getAddressKind(id);
   const canCall =
     hasSingleSender(thread) && addressKind === 'phone' && !thread.isBlocked;
+  const {width} = useWindowDimensions();
+  const showsAvatar = !canCall || width >= MIN_WIDTH_FOR_AVATAR;
 
   function getSenderDescription(): string | undefined {
     if (participants.length > 0) {
@@ -50,7 +56,7 @@ export function ConversationHeader({thread}: {thread: Thread}) {
       title={getThreadName(thread, regionCode)}
       subtitle={subtitle}
       onBack={() => navigation.goBack()}
-      leading={<SenderAvatar thread={thread} size={40} />}
+      leading={showsAvatar && <SenderAvatar thread={thread} size={40} />}
       actions={
         <>
           {canCall && (

@@ -13,7 +13,6 @@ export function ArchivedScreen({navigation}: ScreenProps<'Archived'>) {
   const selection = useSelectionState('archived');
   return (
     <SelectionContext value={selection}>
-      {' '}
       <Screen
         header={
           selection.selectedIds.length > 0 ? (

@@ -72,7 +72,6 @@ export function InboxLayout({tab, children}: InboxLayoutProps) {
       <View style={styles.controls}>
         <View style={styles.searchRow}>
           <View style={styles.search}>
-            {' '}
             <SearchField
               value={query}
               onChangeText={setQuery}
@@ -95,7 +94,6 @@ export function InboxLayout({tab, children}: InboxLayoutProps) {
 
   return (
     <SelectionContext value={selection}>
-      {' '}
       <Screen
         header={header}
         edges={['top', 'left', 'right']}

@@ -5,10 +5,12 @@ import {ArchivedLink} from './ArchivedLink';
 import {COMPOSE_BUTTON_CLEARANCE, ComposeButton} from './ComposeButton';
 import {DraftRows} from './DraftRows';
 import {InboxEmptyState} from './InboxEmptyState';
+import {useSelection} from './SelectionContext';
 import {ThreadList} from './ThreadList';
 
 export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
   const tab = route.name;
+  const {selectedIds} = useSelection();
   const header = (
     <>
       {(tab === 'all' || tab === 'otp') && <LatestCodeCard />}
@@ -25,7 +27,7 @@ export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
         emptyState={<InboxEmptyState tab={tab} />}
         bottomPadding={COMPOSE_BUTTON_CLEARANCE}
       />
-      <ComposeButton />
+      {selectedIds.length === 0 && <ComposeButton />}
     </View>
   );
 }

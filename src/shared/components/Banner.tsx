@@ -33,7 +33,12 @@ export function Banner({
     <View
       aria-live="polite"
       style={[styles.banner, {backgroundColor: container}, style]}>
-      <View style={[styles.message, secondaryAction && styles.fullRow]}>
+      <View
+        style={[
+          styles.message,
+          !action && styles.textOnly,
+          secondaryAction && styles.fullRow,
+        ]}>
         <Icon size={20} color={color} />
         <AppText variant="detail" style={styles.text}>
           {text}
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingEnd: spacing.xs,
   },
+  textOnly: {paddingEnd: spacing.md},
   fullRow: {
     flexBasis: '100%',
     minHeight: 0,

@@ -48,3 +48,12 @@ test('a contact saved while the app was closed names the notification', async ()
 
   expect(app.phone.shade.getNotifications()).toMatchObject([{title: 'Ana'}]);
 });
+
+test('a sender is looked up by the normalized number', async () => {
+  const app = await createTestApp();
+  const findContact = jest.spyOn(app.phone.adapters.contacts, 'findContact');
+
+  await receiveText(app, {address: '(202) 555-0101'});
+
+  expect(findContact).toHaveBeenCalledWith(ADDRESSES.friend);
+});
