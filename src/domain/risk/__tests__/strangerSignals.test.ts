@@ -88,6 +88,16 @@ describe('callback signal', () => {
     expect(assessMessage(text, PHONE_NUMBER).riskScore).toBe(0);
   });
 
+  test.each([
+    ['Coinbase', 30],
+    ['Elm Yoga', 0],
+  ])('scores a %s code with a number to call as %i', (name, riskScore) => {
+    const text = `${name} code 731904. If this was not you, call 202-555-0147`;
+    expect(assessMessage(text, PHONE_NUMBER, {isOtp: true}).riskScore).toBe(
+      riskScore,
+    );
+  });
+
   test('ignores a fraud alert from a short code', () => {
     expect(
       assessMessage('If this was not you, call 202-555-0147', SHORT_CODE)

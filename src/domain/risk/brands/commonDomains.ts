@@ -37,6 +37,7 @@ export const COMMON_DOMAINS = [
   'rappler.com',
   'inquirer.net',
   // Documents and meetings
+  'forms.gle',
   'dropbox.com',
   'docusign.net',
   'docusign.com',
@@ -91,6 +92,7 @@ export const COMMON_DOMAINS = [
   'toasttab.com',
   // Tracking, marketing and surveys
   'accurx.com',
+  'phreesia.me',
   'drdoctor.co.uk',
   'app.link',
   'onelink.me',

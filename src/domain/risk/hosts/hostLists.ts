@@ -210,7 +210,6 @@ export const BAIT_WORDS = new RegExp(
     'shipping',
     'postal',
     'toll',
-    'fee',
     'banking',
     'online',
     'portal',

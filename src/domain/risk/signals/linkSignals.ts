@@ -1,5 +1,6 @@
 import {isStranger} from '../getSenderRole';
 import type {HostClass} from '../hosts/classifyHost';
+import {isCampaignLink} from '../hosts/isCampaignLink';
 import {isEverydayMessage} from '../isEverydayMessage';
 import type {ClassifiedLink, MessageAnalysis} from '../messageAnalysis';
 import {findPhrase} from '../phrases/findPhrases';
@@ -23,12 +24,6 @@ const HIGH_ABUSE_SCORE: Score = {reason: 'risky_domain', points: 30};
 const THROWAWAY_SCORE: Score = {reason: 'risky_domain', points: 15};
 const CHAT_SCORE: Score = {reason: 'chat_link', points: 20};
 
-/** A bare domain and one random, mixed-case token that identifies the recipient. */
-const TRACKING_URL =
-  /^https?:\/\/[^./]+\.[a-z]+\/(?=\w{4,14}$)(?=\w*[a-z])\w+[A-Z]/;
-/** A numbered domain without a page name, such as win777.tv. */
-const NUMBERED_URL =
-  /^https?:\/\/(?!www\.|\d+\.[a-z]+$)[^/\d]*\d[^/]*(?:\/\w{0,14})?$/i;
 const APK_PATH = /[^/]\/[^?#]*\.x?apk(?:$|[?#])/i;
 
 /** A link that does not name its destination: a shortened link or a raw IP address. */
@@ -94,22 +89,14 @@ export function detectThrowawayLink(
     !context.isOtp &&
     isStranger(analysis.senderRole) &&
     !isEverydayMessage(analysis);
-  return scoreLinks(analysis.unverifiedLinks, ({hostClass, url}) => {
-    const isTracked = isBulkMessage && TRACKING_URL.test(url);
-    switch (hostClass) {
-      case 'chat':
-        return hasOffer ? CHAT_SCORE : undefined;
-      case 'lowCost':
-        return hasPretext ||
-          isTracked ||
-          (isBulkMessage && NUMBERED_URL.test(url))
-          ? THROWAWAY_SCORE
-          : undefined;
-      case 'unknown':
-        return isTracked ? THROWAWAY_SCORE : undefined;
-      default:
-        return undefined;
+  return scoreLinks(analysis.unverifiedLinks, link => {
+    if (link.hostClass === 'chat') {
+      return hasOffer ? CHAT_SCORE : undefined;
     }
+    const isThrowaway =
+      (link.hostClass === 'lowCost' && hasPretext) ||
+      (isBulkMessage && isCampaignLink(link));
+    return isThrowaway ? THROWAWAY_SCORE : undefined;
   });
 }
 

@@ -77,7 +77,6 @@ export function detectCallback(
   const {callbackAddress: evidence, senderRole, webLinks} = analysis;
   if (
     evidence === null ||
-    context.isOtp ||
     senderRole === 'contact' ||
     senderRole === 'registered'
   ) {
@@ -85,6 +84,11 @@ export function detectCallback(
   }
   if (isEverydayMessage(analysis)) {
     return [];
+  }
+  if (context.isOtp) {
+    return isFakeCodeAlert(analysis)
+      ? [{reason: 'callback_request', points: THREAT_CALLBACK_POINTS, evidence}]
+      : [];
   }
   if (findPhrase(analysis, 'threat')) {
     const points = isStranger(senderRole)
@@ -98,4 +102,13 @@ export function detectCallback(
   return hasPretext && webLinks.length === 0
     ? [{reason: 'callback_request', points: CALLBACK_POINTS, evidence}]
     : [];
+}
+
+/** A large brand's code, sent from a private number, with "call us if this was not you". */
+function isFakeCodeAlert(analysis: MessageAnalysis): boolean {
+  return (
+    isStranger(analysis.senderRole) &&
+    findPhrase(analysis, 'brand') !== undefined &&
+    findPhrase(analysis, 'activityPretext') !== undefined
+  );
 }

@@ -5,7 +5,7 @@ export const ENGLISH_TOPICS: PhraseList = {
     'your|ur online|bank|debit|credit? account|acct|a-c|wallet|banking|identity|credentials',
     'your|ur debit|credit|bank card',
     'verification|reactivate|kyc|security-alert|fraud-alert|security-team|recent-activity',
-    'to verify|restore|dispute',
+    'to verify|dispute',
     'dear customer|user|client|member|cardholder|valued',
   ],
   parcelTopic: [
@@ -14,7 +14,7 @@ export const ENGLISH_TOPICS: PhraseList = {
   ],
   prizeTopic: [
     'your|a|free|# bonus',
-    'prize|prizes|raffle|gift-card|giveaway|voucher|cashback|freebie|winner|winnings',
+    'prize|prizes|raffle|gift-card|winners|giveaway|voucher|cashback|freebie|winner|winnings',
     'claim now|your|ur|#|free|up-to',
     'to claim|redeem',
     'free cash|credit|credits|#|iphone|p|php',
@@ -30,7 +30,7 @@ export const ENGLISH_TOPICS: PhraseList = {
     'appointment|appt|reservation|booking|prescription|rx|patient|clinic|dental|dentist|doctor|dr|pharmacy|vet',
     'statement|receipt|estimate|quote|invoice|rent|lease|tenant|resident|maintenance|technician|school|class|lesson|table',
     'out-for-delivery|has-shipped|has-been-delivered|was-delivered|on-its-way|on-the-way|ready-for-pickup|ready-for-collection',
-    'data-rates|feedback|a-review|test-result|test-results|arriving|shipped|court|shift|autopay|past-due|renews',
+    'data-rates|feedback|a-review|test-result|test-results|arriving|shipped|court|shift|flight|check-in|will-arrive|autopay|past-due|renews',
     'thanks|thank-you for visiting|choosing|shopping|your-order|your-purchase',
   ],
   personalTone: ["i|i'm|i've|i'll|me|lol|haha|omg|btw"],
