@@ -1,9 +1,8 @@
 // Entry point of the Android debug build, selected in MainApplication.kt.
 import '../../src/polyfills';
 import {createDeviceAdapters} from '../../src/native/device/createDeviceAdapters';
-import {installCrashHandler} from '../../src/native/device/installCrashHandler';
 import {createLazyBackend} from '../../src/native/firebase/createLazyBackend';
-import {registerHeadlessTasks, registerRootComponent} from '../../src/registerApp';
+import {registerCrashHandler, registerHeadlessTasks, registerRootComponent} from '../../src/registerApp';
 import {createServices} from '../../src/services/createServices';
 import {getEmulatorConfig} from '../backend/emulatorConfig';
 import {createFakeBilling} from '../billing.fake';
@@ -23,6 +22,6 @@ const services = createServices({
   billing: createFakeBilling(adapters).adapter,
 });
 
-installCrashHandler(ErrorUtils, services.diagnostics.recordCrash);
+registerCrashHandler(services);
 registerHeadlessTasks(services);
 registerRootComponent(services);

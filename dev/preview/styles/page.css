@@ -40,6 +40,7 @@ p {
 
 button,
 input,
+select,
 textarea {
   color: inherit;
   font: inherit;

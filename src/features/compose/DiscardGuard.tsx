@@ -9,7 +9,13 @@ import {Dialog} from '../../shared/components/Dialog';
 import {useAppNavigation} from '../common/useAppNavigation';
 
 /** Asks before the screen closes with text that is not saved as a draft. */
-export function DiscardGuard({hasUnsavedText}: {hasUnsavedText: boolean}) {
+export function DiscardGuard({
+  hasUnsavedText,
+  title,
+}: {
+  hasUnsavedText: boolean;
+  title?: string;
+}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -23,7 +29,7 @@ export function DiscardGuard({hasUnsavedText}: {hasUnsavedText: boolean}) {
       isVisible
       icon={Trash}
       tone="suspicious"
-      title={t('compose.discard.title')}
+      title={title ?? t('compose.discard.title')}
       message={t('compose.discard.message')}
       confirmLabel={t('compose.discard.confirm')}
       cancelLabel={t('compose.discard.cancel')}

@@ -84,7 +84,10 @@ export function ReportForm({message}: {message: Message}) {
           style={styles.send}
         />
       </ScrollView>
-      <DiscardGuard hasUnsavedText={note.trim() !== '' && !isSaved} />
+      <DiscardGuard
+        title={t('report.discardTitle')}
+        hasUnsavedText={note.trim() !== '' && !isSaved}
+      />
     </>
   );
 }

@@ -64,7 +64,7 @@ function PreviewField({label, value}: {label: string; value: string}) {
 }
 
 const styles = StyleSheet.create({
-  label: {marginTop: 0},
+  label: {paddingTop: 0},
   card: {gap: spacing.md, marginBottom: spacing.md},
   row: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
 import {Hero} from '../../shared/components/Hero';
 import {IconButton} from '../../shared/components/IconButton';
@@ -13,6 +13,9 @@ import {DetailRow} from '../message-detail/DetailRow';
 import type {PlanDescription} from './describePlan';
 import {PLAN_STYLES} from './planStyles';
 
+/** The icon is left out below this window height and beside a plan status, to leave room for the buttons. */
+const MIN_HEIGHT_FOR_ICON = 720;
+
 interface PaywallHeroProps {
   plan: PlanDescription;
   onClose: () => void;
@@ -21,21 +24,22 @@ interface PaywallHeroProps {
 export function PaywallHero({plan, onClose}: PaywallHeroProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const {height} = useWindowDimensions();
   return (
     <Hero style={styles.hero}>
-      <View style={styles.heading}>
+      {height >= MIN_HEIGHT_FOR_ICON && plan.status === 'basic' && (
         <IconTile icon={Sparkles} size={44} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            {t('subscription.title')}
-          </AppText>
-          <AppText variant="bodySmall" tone="neutral">
-            {t('subscription.tagline')}
-          </AppText>
-        </View>
-        <View style={styles.close}>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </View>
+      )}
+      <View style={styles.titles}>
+        <AppText role="heading" variant="headline">
+          {t('subscription.title')}
+        </AppText>
+        <AppText variant="bodySmall" tone="neutral">
+          {t('subscription.tagline')}
+        </AppText>
+      </View>
+      <View style={styles.close}>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
       {plan.status !== 'basic' && (
         <View aria-live="polite" style={styles.plan}>
@@ -53,13 +57,8 @@ export function PaywallHero({plan, onClose}: PaywallHeroProps) {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     hero: {gap: spacing.md, padding: spacing.lg},
-    heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    titles: {flex: 1},
-    close: {
-      alignSelf: 'flex-start',
-      margin: -spacing.md,
-      marginStart: -spacing.lg,
-    },
+    titles: {marginEnd: spacing.xxl + spacing.sm},
+    close: {position: 'absolute', top: spacing.xs, end: spacing.xs},
     plan: {
       paddingTop: spacing.sm,
       marginBottom: -spacing.xs,

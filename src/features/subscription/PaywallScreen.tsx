@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {isPaidTier} from '../../domain/entitlement/entitlement';
@@ -34,6 +34,8 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
     onTrialStart: () =>
       showToast({tone: 'safe', text: t('subscription.trialStarted')}),
   });
+  const plan = describePlan(entitlement, now);
+  const scrollRef = useRef<ScrollView>(null);
   const canStartTrial = tier === 'basic';
   const canSubscribe = tier !== 'pro' && entitlement.pendingPurchase === null;
 
@@ -47,6 +49,11 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
     () => () => work.start('dismissRejection', purchases.dismissRejection),
     [purchases, work],
   );
+
+  // On a small screen the buttons are out of view of the status that they change.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0});
+  }, [plan.status]);
 
   function setCloudEnabled(value: boolean): void {
     setHasCloudConsent(value);
@@ -67,6 +74,10 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
     };
   }
 
+  const closeProps = {
+    label: t(isPaid ? 'subscription.done' : 'subscription.continueBasic'),
+    onPress: () => navigation.goBack(),
+  };
   const terms = [
     canStartTrial && t('subscription.trialTerms'),
     offer?.renewalTerms,
@@ -75,11 +86,8 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
   // The buttons scroll with the content, so they are never reached without passing the disclosure.
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
-        <PaywallHero
-          plan={describePlan(entitlement, now)}
-          onClose={() => navigation.goBack()}
-        />
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <PaywallHero plan={plan} onClose={() => navigation.goBack()} />
         <PlanComparison />
         {backend.isConfigured && (
           <RowGroup>
@@ -117,19 +125,14 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
               {...getActionProps('subscribe')}
             />
           )}
+          {tier === 'pro' && <Button size="large" {...closeProps} />}
           <View style={styles.links}>
             <Button
               variant="text"
               label={t('subscription.restore')}
               {...getActionProps('restore')}
             />
-            <Button
-              variant="text"
-              label={t(
-                isPaid ? 'subscription.done' : 'subscription.continueBasic',
-              )}
-              onPress={() => navigation.goBack()}
-            />
+            {tier !== 'pro' && <Button variant="text" {...closeProps} />}
           </View>
         </View>
       </ScrollView>

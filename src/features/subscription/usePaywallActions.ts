@@ -33,6 +33,8 @@ export function usePaywallActions({
   const {data: offer} = useQuery({
     queryKey: ['offer'],
     queryFn: purchases.getOffer,
+    // A database write is no reason to ask the store again.
+    staleTime: 'static',
   });
 
   async function performAction(

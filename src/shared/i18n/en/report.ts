@@ -25,5 +25,6 @@ export const report = {
     retrying: 'Your report wasn’t sent yet. Textward will try again.',
     failed: 'Your report couldn’t be sent',
   },
+  discardTitle: 'Discard this report?',
   deletedTitle: 'Nothing to report',
 } as const;

@@ -14,7 +14,7 @@ export const subscription = {
   cloudChecks: 'Cloud checks',
   cloudDisclosure:
     'Sends the text and sender of new messages to Textward, encrypted. Codes are hidden and no text is kept.',
-  trialTerms: 'The trial is free and ends by itself.',
+  trialTerms: 'The trial ends by itself.',
   startTrial: 'Start 14-day trial',
   subscribe: 'Subscribe yearly',
   subscribeWithPrice: 'Subscribe yearly · {{price}}',
