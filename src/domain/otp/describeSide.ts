@@ -1,6 +1,6 @@
 import type {KeywordKind, Keywords} from './findKeywords';
-import type {Roles} from './lexicon';
-import type {Token} from './tokenize';
+import {NO_ROLES, type Roles} from './keywordTable';
+import type {Token} from './token';
 
 /** The nearest keyword on one side of a candidate, within its sentence. */
 interface KeywordMatch {
@@ -30,7 +30,7 @@ const NON_BOUNDARY_KINDS = new Set(['word', 'number', 'candidate', 'colon']);
 
 function isConnector({kind, roles}: Token): boolean {
   return kind === 'word'
-    ? Boolean(roles.copula || roles.filler)
+    ? roles.copula || roles.filler
     : kind !== 'number' && kind !== 'candidate' && kind !== 'sentenceEnd';
 }
 
@@ -43,7 +43,7 @@ function findKeyword(
   const gap: Token[] = [];
   for (let index = startIndex; gap.length <= MAX_GAP_LENGTH; index += step) {
     const token = tokens[index];
-    const kind = keywords.get(index);
+    const kind = keywords[index];
     // Skips the keyword of another value, as in "OTP (ref code AB12) is 4821".
     if (kind && (kind !== 'nonOtp' || gap.length === 0)) {
       return {kind, gap};
@@ -63,35 +63,37 @@ export function describeSide(
   candidateIndex: number,
   step: 1 | -1,
 ): Side {
-  const connectors: Token[] = [];
   let index = candidateIndex + step;
   let neighbor = tokens[index];
   const adjacentKind = neighbor?.kind ?? 'sentenceEnd';
+  const endIndex = index + MAX_CONNECTOR_COUNT * step;
+  let hasCopula = false;
+  let hasSeparator = false;
+  let hasLineBreak = false;
+  let hasClauseEnd = false;
   while (
     neighbor &&
     isConnector(neighbor) &&
-    !keywords.has(index) &&
-    connectors.length < MAX_CONNECTOR_COUNT
+    !keywords[index] &&
+    index !== endIndex
   ) {
-    connectors.push(neighbor);
+    const {kind, roles} = neighbor;
+    hasCopula ||= roles.copula;
+    hasSeparator ||= kind === 'colon' || kind === 'dash';
+    hasLineBreak ||= kind === 'lineBreak';
+    hasClauseEnd ||= kind === 'comma' || kind === 'closingBracket';
     index += step;
     neighbor = tokens[index];
   }
-  const hasSeparator = connectors.some(
-    ({kind}) => kind === 'colon' || kind === 'dash',
-  );
-  const isDetached = connectors.some(
-    ({kind}) =>
-      kind === 'comma' ||
-      kind === 'closingBracket' ||
-      (kind === 'lineBreak' && (step === 1 || !hasSeparator)),
-  );
+  const isDetached =
+    hasClauseEnd || (hasLineBreak && (step === 1 || !hasSeparator));
   return {
-    hasCopula: connectors.some(({roles}) => roles.copula),
+    hasCopula,
     hasSeparator,
-    hasBracket: adjacentKind.endsWith('Bracket'),
+    hasBracket:
+      adjacentKind === 'openingBracket' || adjacentKind === 'closingBracket',
     isBoundary: !NON_BOUNDARY_KINDS.has(adjacentKind),
-    neighborRoles: neighbor && !isDetached ? neighbor.roles : {},
+    neighborRoles: neighbor && !isDetached ? neighbor.roles : NO_ROLES,
     keyword: findKeyword(tokens, keywords, index, step),
   };
 }

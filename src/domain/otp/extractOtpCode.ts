@@ -1,11 +1,16 @@
 import {describeSide} from './describeSide';
-import {findCandidates, type Candidate} from './findCandidates';
+import {
+  findCandidates,
+  mayHaveCandidate,
+  type Candidate,
+} from './findCandidates';
 import {findKeywords} from './findKeywords';
 import {collectEvidence} from './messageEvidence';
 import {normalizeMessage} from './normalizeMessage';
-import {resolveAmbiguousCopulas} from './resolveAmbiguousCopulas';
+import {resolveAmbiguousWords} from './resolveAmbiguousWords';
 import {scoreCandidate} from './scoreCandidate';
-import {appendTokens, createToken, type Token} from './tokenize';
+import {createToken, type Token} from './token';
+import {appendTokens} from './tokenize';
 
 /** The last line of a WebOTP message: "@example.com #482913". */
 const ORIGIN_BOUND_CODE =
@@ -13,38 +18,47 @@ const ORIGIN_BOUND_CODE =
 /** The part of a link that can hold a number or a keyword. */
 const LINK_TAIL = /(?::\/\/|\.[a-z]{2,12}\/)[!-~]*/g;
 
+function canIntroduceCode({term, roles}: Token): boolean {
+  return (
+    term !== undefined &&
+    (roles.codeNoun ||
+      roles.otpNoun ||
+      roles.authentication ||
+      roles.inputVerb ||
+      roles.passwordNoun ||
+      roles.ambiguousCodeNoun)
+  );
+}
+
 function selectCode(text: string, candidates: Candidate[]): string | null {
   const tokens: Token[] = [];
-  const candidatesByTokenIndex = new Map<number, Candidate>();
   let offset = 0;
-  for (const candidate of candidates) {
-    appendTokens(tokens, text.slice(offset, candidate.start));
-    candidatesByTokenIndex.set(tokens.length, candidate);
+  const tokenIndexes = candidates.map(({code, shape, start, end}) => {
+    appendTokens(tokens, text.slice(offset, start));
     // An alphanumeric candidate may be a brand inside another code's phrase.
-    const kind = candidate.shape === 'digits' ? 'candidate' : 'word';
-    tokens.push(createToken(kind, candidate.code));
-    offset = candidate.end;
-  }
+    tokens.push(createToken(shape === 'digits' ? 'candidate' : 'word', code));
+    offset = end;
+    return tokens.length - 1;
+  });
   appendTokens(tokens, text.slice(offset));
 
-  const keywords = findKeywords(tokens);
-  if (
-    keywords.size === 0 &&
-    !tokens.some(({roles}) => roles.authentication || roles.inputVerb)
-  ) {
+  if (!tokens.some(canIntroduceCode)) {
     return null;
   }
-  resolveAmbiguousCopulas(tokens);
+  resolveAmbiguousWords(tokens);
+  const keywords = findKeywords(tokens);
   const evidence = collectEvidence(tokens, keywords);
 
   let bestCode: string | null = null;
   let bestScore = 0;
-  candidatesByTokenIndex.forEach((candidate, index) => {
+  candidates.forEach((candidate, candidateIndex) => {
+    const tokenIndex = tokenIndexes[candidateIndex] ?? 0;
     const score = scoreCandidate({
       candidate,
-      tokenIndex: index,
-      before: describeSide(tokens, keywords, index, -1),
-      after: describeSide(tokens, keywords, index, 1),
+      tokens,
+      tokenIndex,
+      before: describeSide(tokens, keywords, tokenIndex, -1),
+      after: describeSide(tokens, keywords, tokenIndex, 1),
       evidence,
     });
     if (score > bestScore) {
@@ -60,6 +74,9 @@ function selectCode(text: string, candidates: Candidate[]): string | null {
  * and no separators or prefix, or null when no keyword introduces one.
  */
 export function extractOtpCode(text: string): string | null {
+  if (!mayHaveCandidate(text)) {
+    return null;
+  }
   const normalizedText = normalizeMessage(text);
   const originBoundCode =
     normalizedText.includes(' #') &&

@@ -1,4 +1,5 @@
-import {findTerm, type Roles} from './lexicon';
+import {NO_ROLES, type Roles} from './keywordTable';
+import {findTerm} from './lexicon';
 
 /** A code-shaped part of the text, from `start` up to but excluding `end`. */
 export interface Candidate {
@@ -9,6 +10,9 @@ export interface Candidate {
   end: number;
 }
 
+/** Part of every candidate with a digit, also before the text is normalized. */
+const CANDIDATE_FRAGMENT =
+  /\p{Nd}(?:\p{Nd}{3}|[^\p{Nd}.,:/]\p{Nd}|[A-Za-z\p{Cf}]|(?<=[A-Za-z]\d))/u;
 /**
  * From a digit to the end of its word, date, amount or phone number. A duration
  * after a comma, as in "482913,5分钟", is not a decimal part.
@@ -16,8 +20,10 @@ export interface Candidate {
 const NUMERIC_RUN =
   /\d[A-Za-z\d]*(?:(?:[-/:]|[.,](?!\d\d? ?(?:分|min)))\d[A-Za-z\d]*)*/g;
 const SPACED_DIGITS = /\d{1,5}(?: \d{1,5}(?![A-Za-z\d]|[-.,/:]\d))+/y;
+/** Three hyphenated pairs are a code only when the first is not a day. */
 const SPLIT_CODE =
-  /^(?:\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|\d\d \d\d \d\d|\d(?:[ -]\d){3,7})$/;
+  /^(?:\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|\d\d \d\d \d\d|(?:3[2-9]|[4-9]\d)-\d\d-\d\d|\d(?:[ -]\d){3,7})$/;
+const MIN_CODE_LENGTH = 4;
 const MIN_PHONE_DIGIT_COUNT = 9;
 const DIGIT_CODE = /^\d{4,8}$/;
 const ALPHANUMERIC_CODE = /^[A-Za-z\d]{6,8}$/;
@@ -56,7 +62,7 @@ function findWordStart(text: string, end: number): number {
 }
 
 function getRoles(word: string): Roles {
-  return findTerm(word.toLowerCase())?.roles ?? {};
+  return findTerm(word.toLowerCase())?.roles ?? NO_ROLES;
 }
 
 /** Whether the adjacent symbols make the range part of a longer expression. */
@@ -66,9 +72,9 @@ function isEmbedded(text: string, start: number, end: number): boolean {
   if (before.endsWith('#')) {
     return !ASSIGNED_NUMBER_SIGN.test(before);
   }
-  const isEmphasized = EMPHASIS_START.test(before) && EMPHASIS_END.test(after);
   return (
-    !isEmphasized && (EMBEDDING_START.test(before) || EMBEDDING_END.test(after))
+    (EMBEDDING_START.test(before) || EMBEDDING_END.test(after)) &&
+    !(EMPHASIS_START.test(before) && EMPHASIS_END.test(after))
   );
 }
 
@@ -126,9 +132,6 @@ function parseMixedWord(
 }
 
 function parseRun(text: string, start: number, end: number): Candidate | null {
-  if (end - start < 4 || isEmbedded(text, start, end)) {
-    return null;
-  }
   const run = text.slice(start, end);
   if (DIGIT_CODE.test(run) || SPLIT_CODE.test(run)) {
     return createDigitCandidate(text, start, end);
@@ -162,6 +165,11 @@ function findUppercaseCandidate(text: string): Candidate | null {
   };
 }
 
+/** A quick test that lets most messages skip normalization. */
+export function mayHaveCandidate(text: string): boolean {
+  return CANDIDATE_FRAGMENT.test(text) || UPPERCASE_CODE.test(text);
+}
+
 /** The candidates of `text`, whose digits must be ASCII, in text order. */
 export function findCandidates(text: string): Candidate[] {
   const candidates: Candidate[] = [];
@@ -170,8 +178,9 @@ export function findCandidates(text: string): Candidate[] {
     const start = findWordStart(text, run.index);
     const end = findSpacedNumberEnd(text, start) ?? NUMERIC_RUN.lastIndex;
     NUMERIC_RUN.lastIndex = end;
-    const candidate = parseRun(text, start, end);
-    if (candidate) {
+    const candidate =
+      end - start >= MIN_CODE_LENGTH && parseRun(text, start, end);
+    if (candidate && !isEmbedded(text, start, end)) {
       candidates.push(candidate);
     }
   }

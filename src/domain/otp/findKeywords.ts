@@ -1,4 +1,4 @@
-import type {Token} from './tokenize';
+import type {Token} from './token';
 
 /**
  * What a noun phrase names: a one-time code ("login code"), possibly one
@@ -7,7 +7,7 @@ import type {Token} from './tokenize';
 export type KeywordKind = 'otp' | 'code' | 'password' | 'nonOtp';
 
 /** The keyword kind of each token that is part of a keyword, by token index. */
-export type Keywords = Map<number, KeywordKind>;
+export type Keywords = (KeywordKind | undefined)[];
 
 const MAX_FILLER_COUNT = 2;
 
@@ -33,10 +33,11 @@ function findNextWordIndex(tokens: Token[], nounIndex: number): number {
 
 /** Finds each code noun and classifies it by the qualifiers on either side. */
 export function findKeywords(tokens: Token[]): Keywords {
-  const keywords: Keywords = new Map();
-  tokens.forEach(({roles}, index) => {
+  const keywords: Keywords = [];
+  for (let index = 0, token = tokens[0]; token; token = tokens[++index]) {
+    const {roles} = token;
     if (!roles.otpNoun && !roles.codeNoun && !roles.passwordNoun) {
-      return;
+      continue;
     }
     const nextWordIndex = findNextWordIndex(tokens, index);
     const leadingKind = getQualifierKind(tokens[index - 1]);
@@ -47,8 +48,8 @@ export function findKeywords(tokens: Token[]): Keywords {
       : (leadingKind ?? trailingKind ?? unqualifiedKind);
     const lastIndex = trailingKind === kind ? nextWordIndex : index;
     for (let memberIndex = index; memberIndex <= lastIndex; memberIndex++) {
-      keywords.set(memberIndex, kind);
+      keywords[memberIndex] = kind;
     }
-  });
+  }
   return keywords;
 }

@@ -6,19 +6,26 @@ import {CZECH} from './languages/czech';
 import {DANISH} from './languages/danish';
 import {DUTCH} from './languages/dutch';
 import {ENGLISH} from './languages/english';
+import {ESTONIAN} from './languages/estonian';
 import {FILIPINO} from './languages/filipino';
 import {FINNISH} from './languages/finnish';
 import {FRENCH} from './languages/french';
 import {GERMAN} from './languages/german';
 import {GREEK} from './languages/greek';
+import {GUJARATI} from './languages/gujarati';
 import {HEBREW} from './languages/hebrew';
 import {HINDI} from './languages/hindi';
 import {HUNGARIAN} from './languages/hungarian';
 import {INDONESIAN} from './languages/indonesian';
 import {ITALIAN} from './languages/italian';
 import {JAPANESE} from './languages/japanese';
+import {KANNADA} from './languages/kannada';
+import {KAZAKH} from './languages/kazakh';
 import {KOREAN} from './languages/korean';
+import {LATVIAN} from './languages/latvian';
+import {LITHUANIAN} from './languages/lithuanian';
 import {MALAY} from './languages/malay';
+import {MALAYALAM} from './languages/malayalam';
 import {MARATHI} from './languages/marathi';
 import {NORWEGIAN} from './languages/norwegian';
 import {PERSIAN} from './languages/persian';
@@ -35,6 +42,7 @@ import {THAI} from './languages/thai';
 import {TURKISH} from './languages/turkish';
 import {UKRAINIAN} from './languages/ukrainian';
 import {URDU} from './languages/urdu';
+import {UZBEK} from './languages/uzbek';
 import {VIETNAMESE} from './languages/vietnamese';
 
 export const KEYWORD_TABLES: readonly KeywordTable[] = [
@@ -45,19 +53,26 @@ export const KEYWORD_TABLES: readonly KeywordTable[] = [
   DANISH,
   DUTCH,
   ENGLISH,
+  ESTONIAN,
   FILIPINO,
   FINNISH,
   FRENCH,
   GERMAN,
   GREEK,
+  GUJARATI,
   HEBREW,
   HINDI,
   HUNGARIAN,
   INDONESIAN,
   ITALIAN,
   JAPANESE,
+  KANNADA,
+  KAZAKH,
   KOREAN,
+  LATVIAN,
+  LITHUANIAN,
   MALAY,
+  MALAYALAM,
   MARATHI,
   NORWEGIAN,
   PERSIAN,
@@ -74,5 +89,6 @@ export const KEYWORD_TABLES: readonly KeywordTable[] = [
   TURKISH,
   UKRAINIAN,
   URDU,
+  UZBEK,
   VIETNAMESE,
 ];

@@ -1,23 +1,26 @@
 import {foldText} from '../text/foldText';
-import type {KeywordRole, KeywordTable} from './keywordTable';
+import {
+  NO_ROLES,
+  type KeywordRole,
+  type KeywordTable,
+  type Roles,
+} from './keywordTable';
 import {KEYWORD_TABLES} from './keywordTables';
-
-export type Roles = Partial<Record<KeywordRole, true>>;
 
 /** A folded keyword, with the roles that all `tables` together give it. */
 export interface Term {
   text: string;
   roles: Roles;
   tables: KeywordTable[];
-  /** The tables that list the term as an `ambiguousCopula`. */
-  copulaTables: KeywordTable[];
+  /** The tables that list the term in an ambiguous role. */
+  ambiguousTables: KeywordTable[];
 }
 
 interface Lexicon {
-  /** Words and space-separated phrases. */
+  /** Single words without a wildcard. */
   exactTerms: Map<string, Term>;
-  /** The word count of the longest phrase that each word starts. */
-  phraseLengths: Map<string, number>;
+  /** Phrases by their last word, then by their leading words. */
+  phraseTerms: Map<string, Map<string, Term>>;
   /** `prefix*` terms by their first `PREFIX_KEY_LENGTH` letters. */
   prefixTerms: Map<string, Term[]>;
   /** `*suffix` terms by their last `SUFFIX_KEY_LENGTH` letters. */
@@ -48,13 +51,14 @@ function collectTerms(): Map<string, Term> {
         const text = keyword.trim();
         let term = terms.get(text);
         if (!term) {
-          term = {text, roles: {}, tables: [], copulaTables: []};
+          term = {text, roles: {...NO_ROLES}, tables: [], ambiguousTables: []};
           terms.set(text, term);
         }
         term.roles[role] = true;
-        (role === 'ambiguousCopula' ? term.copulaTables : term.tables).push(
-          table,
-        );
+        (role.startsWith('ambiguous')
+          ? term.ambiguousTables
+          : term.tables
+        ).push(table);
       }
     }
   }
@@ -82,12 +86,15 @@ function addTerm(lexicon: Lexicon, term: Term) {
     addToBucket(lexicon.suffixTerms, key, {...term, text: text.slice(1)});
   } else if (isUnspaced(text)) {
     addToBucket(lexicon.unspacedTerms, text.charAt(0), term);
+  } else if (text.includes(' ')) {
+    const lastSpaceIndex = text.lastIndexOf(' ');
+    const lastWord = text.slice(lastSpaceIndex + 1);
+    const phrases =
+      lexicon.phraseTerms.get(lastWord) ?? new Map<string, Term>();
+    phrases.set(text.slice(0, lastSpaceIndex), term);
+    lexicon.phraseTerms.set(lastWord, phrases);
   } else {
     lexicon.exactTerms.set(text, term);
-    const [firstWord = '', ...otherWords] = text.split(' ');
-    if (otherWords.length >= (lexicon.phraseLengths.get(firstWord) ?? 1)) {
-      lexicon.phraseLengths.set(firstWord, otherWords.length + 1);
-    }
   }
 }
 
@@ -100,7 +107,7 @@ function findPrefixTerm(lexicon: Lexicon, word: string): Term | undefined {
 function buildLexicon(): Lexicon {
   const lexicon: Lexicon = {
     exactTerms: new Map(),
-    phraseLengths: new Map(),
+    phraseTerms: new Map(),
     prefixTerms: new Map(),
     suffixTerms: new Map(),
     unspacedTerms: new Map(),
@@ -108,8 +115,11 @@ function buildLexicon(): Lexicon {
   collectTerms().forEach(term => addTerm(lexicon, term));
   // An exact match is found first, so it also needs the roles of its prefix.
   lexicon.exactTerms.forEach(term => {
-    if (!term.text.includes(' ')) {
-      Object.assign(term.roles, findPrefixTerm(lexicon, term.text)?.roles);
+    const prefixRoles = findPrefixTerm(lexicon, term.text)?.roles;
+    if (prefixRoles) {
+      for (const role of Object.keys(prefixRoles) as KeywordRole[]) {
+        term.roles[role] ||= prefixRoles[role];
+      }
     }
   });
   return lexicon;

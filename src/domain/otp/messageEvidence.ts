@@ -1,5 +1,6 @@
 import type {Keywords} from './findKeywords';
-import type {Token} from './tokenize';
+import {NO_ROLES} from './keywordTable';
+import {isUnknownWord, type Token} from './token';
 
 /** What the text contains anywhere, beside or away from a candidate. */
 export interface MessageEvidence {
@@ -8,6 +9,7 @@ export interface MessageEvidence {
   hasAuthentication: boolean;
   /** Whether the text has a secrecy warning or a validity in minutes. */
   hasOtpAdvice: boolean;
+  hasNonOtpTopic: boolean;
   /** The token index of the first sentence with a `nonOtpContext` keyword. */
   nonOtpSentenceIndex: number | null;
 }
@@ -27,14 +29,20 @@ function isInWarning(tokens: Token[], keywordIndex: number): boolean {
   );
 }
 
-function findStrongestKeywordKind(
+/** Whether the word is part of the name in "your Free Fall code". */
+function isInServiceName(
   tokens: Token[],
   keywords: Keywords,
-): MessageEvidence['keywordKind'] {
-  const kinds = [...keywords]
-    .filter(([index]) => !isInWarning(tokens, index))
-    .map(([, kind]) => kind);
-  return (['otp', 'code'] as const).find(kind => kinds.includes(kind)) ?? null;
+  index: number,
+): boolean {
+  return (
+    !tokens[index]?.roles.unit &&
+    (keywords[index + 1] === 'code'
+      ? isUnknownWord(tokens[index - 1])
+      : keywords[index + 2] === 'code' &&
+        (isUnknownWord(tokens[index + 1]) ||
+          tokens[index + 1]?.roles.filler === true))
+  );
 }
 
 export function collectEvidence(
@@ -42,15 +50,28 @@ export function collectEvidence(
   keywords: Keywords,
 ): MessageEvidence {
   const evidence: MessageEvidence = {
-    keywordKind: findStrongestKeywordKind(tokens, keywords),
+    keywordKind: null,
     hasAuthentication: false,
     hasOtpAdvice: false,
+    hasNonOtpTopic: false,
     nonOtpSentenceIndex: null,
   };
   let sentenceIndex = 0;
-  tokens.forEach(({kind, roles}, index) => {
+  for (let index = 0, token = tokens[0]; token; token = tokens[++index]) {
+    const {kind, roles} = token;
     if (kind === 'sentenceEnd') {
       sentenceIndex = index + 1;
+    }
+    if (roles === NO_ROLES) {
+      continue;
+    }
+    const keywordKind = keywords[index];
+    if (
+      (keywordKind === 'otp' || keywordKind === 'code') &&
+      evidence.keywordKind !== 'otp' &&
+      !isInWarning(tokens, index)
+    ) {
+      evidence.keywordKind = keywordKind;
     }
     if (roles.authentication) {
       evidence.hasAuthentication = true;
@@ -61,9 +82,12 @@ export function collectEvidence(
     ) {
       evidence.hasOtpAdvice = true;
     }
-    if (roles.nonOtpContext) {
+    if (roles.nonOtpTopic) {
+      evidence.hasNonOtpTopic = true;
+    }
+    if (roles.nonOtpContext && !isInServiceName(tokens, keywords, index)) {
       evidence.nonOtpSentenceIndex ??= sentenceIndex;
     }
-  });
+  }
   return evidence;
 }

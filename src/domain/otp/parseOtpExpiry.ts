@@ -1,5 +1,6 @@
 import {normalizeMessage} from './normalizeMessage';
-import {appendTokens, type Token} from './tokenize';
+import type {Token} from './token';
+import {appendTokens} from './tokenize';
 
 const SECONDS_BY_UNIT = [
   ['second', 1],
@@ -44,11 +45,17 @@ function parseQuantity({text}: Token, unitSeconds: number): number {
 /** The seconds of a quantity at `index` and the unit after it, else 0. */
 function parseDurationSeconds(tokens: Token[], index: number): number {
   const quantity = tokens[index];
+  if (
+    !quantity ||
+    (quantity.kind !== 'number' && !NUMBER_WORDS.has(quantity.text))
+  ) {
+    return 0;
+  }
   const next = tokens[index + 1];
   const isSeparated = next?.kind === 'dash' || next?.kind === 'closingBracket';
   const unit = isSeparated ? tokens[index + 2] : next;
   const unitSeconds = SECONDS_BY_UNIT.find(([role]) => unit?.roles[role])?.[1];
-  return quantity && unitSeconds
+  return unitSeconds
     ? Math.round(parseQuantity(quantity, unitSeconds) * unitSeconds)
     : 0;
 }

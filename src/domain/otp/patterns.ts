@@ -2,10 +2,11 @@ import type {Side} from './describeSide';
 import type {Candidate} from './findCandidates';
 import type {KeywordKind} from './findKeywords';
 import type {MessageEvidence} from './messageEvidence';
-import type {Token} from './tokenize';
+import {isUnknownWord, type Token} from './token';
 
 export interface CandidateContext {
   candidate: Candidate;
+  tokens: Token[];
   tokenIndex: number;
   before: Side;
   after: Side;
@@ -21,14 +22,14 @@ interface Pattern {
 /** Token counts between a keyword and its candidate. */
 const MAX_SHORT_GAP_LENGTH = 8;
 const MAX_NAME_LENGTH = 3;
-/** "Activation: 1499" is more often a price than a code. */
-const MAX_PRICE_LENGTH = 4;
+/** Without a code noun, "1499" and "250000" are more often amounts than codes. */
+const ROUND_AMOUNT = /^\d\d(?:00|49|50|99)$|000$/;
 
 function isLabeled({neighborRoles}: Side): boolean {
-  return Boolean(
+  return (
     neighborRoles.label ||
     neighborRoles.nonOtpQualifier ||
-    neighborRoles.currency,
+    neighborRoles.currency
   );
 }
 
@@ -135,6 +136,16 @@ export const PATTERNS: readonly Pattern[] = [
       hasSeparator && keyword && isPurposeClause(keyword.gap) && keyword.kind,
   },
   {
+    // "Login code Acme ID: 4821"
+    score: 44,
+    match: ({before: {hasSeparator, keyword}}) =>
+      hasSeparator &&
+      keyword?.kind === 'otp' &&
+      keyword.gap.length === 2 &&
+      isUnknownWord(keyword.gap[1]) &&
+      'otp',
+  },
+  {
     // "Kuryeye 4821 teslimat kodunu söyleyin"
     score: 42,
     match: ({before, after: {keyword, isBoundary}}) =>
@@ -161,7 +172,7 @@ export const PATTERNS: readonly Pattern[] = [
     // "Acme verification: 482913"
     score: 35,
     match: ({candidate, before}) =>
-      candidate.code.length > MAX_PRICE_LENGTH &&
+      !ROUND_AMOUNT.test(candidate.code) &&
       before.neighborRoles.authentication &&
       (before.hasSeparator || before.hasCopula) &&
       'code',
@@ -187,5 +198,37 @@ export const PATTERNS: readonly Pattern[] = [
           before.isBoundary &&
           after.neighborRoles.preposition &&
           'code')),
+  },
+  {
+    // "Verify your account with 4821"
+    score: 18,
+    match: ({candidate, before, after, evidence}) =>
+      evidence.hasAuthentication &&
+      evidence.nonOtpSentenceIndex === null &&
+      before.neighborRoles.instrumental &&
+      (after.isBoundary || hasSixDigits(candidate)) &&
+      !ROUND_AMOUNT.test(candidate.code) &&
+      'code',
+  },
+  {
+    // "Type 482913 in the app"
+    score: 16,
+    match: ({candidate, before, after}) =>
+      hasSixDigits(candidate) &&
+      before.neighborRoles.inputVerb &&
+      after.neighborRoles.preposition &&
+      !ROUND_AMOUNT.test(candidate.code) &&
+      'code',
+  },
+  {
+    // "Do not tell anyone: 482913"
+    score: 16,
+    match: ({candidate, before, after}) =>
+      hasSixDigits(candidate) &&
+      before.hasSeparator &&
+      before.neighborRoles.secrecy &&
+      !isLabeled(after) &&
+      !ROUND_AMOUNT.test(candidate.code) &&
+      'code',
   },
 ];

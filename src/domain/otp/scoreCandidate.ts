@@ -15,6 +15,8 @@ const MIN_LETTERS_SCORE = 100;
 const UNQUALIFIED_PENALTY = 15;
 const NON_DIGIT_PENALTY = 25;
 const SIX_DIGIT_BONUS = 4;
+/** The token count from the verb of a text command to its candidate. */
+const MAX_COMMAND_LENGTH = 3;
 
 function isAssigned({
   before,
@@ -30,10 +32,28 @@ function isQuantity({before, after}: CandidateContext): boolean {
   const followsOtpKeyword =
     before.keyword?.kind === 'otp' && before.keyword.gap.length === 0;
   return (
-    Boolean(after.neighborRoles.currency || after.neighborRoles.unit) &&
+    (after.neighborRoles.currency || after.neighborRoles.unit) &&
     !after.hasSeparator &&
     !after.hasCopula &&
     !followsOtpKeyword
+  );
+}
+
+/** Whether the candidate is part of a text to send: "SMS PIN 4821 to 56161". */
+function isInTextCommand({
+  tokens,
+  tokenIndex,
+  before,
+}: CandidateContext): boolean {
+  const recipientKind = tokens[tokenIndex + 2]?.kind;
+  return (
+    (recipientKind === 'candidate' || recipientKind === 'number') &&
+    !before.hasCopula &&
+    !before.hasSeparator &&
+    tokens[tokenIndex + 1]?.roles.preposition === true &&
+    tokens
+      .slice(Math.max(0, tokenIndex - MAX_COMMAND_LENGTH), tokenIndex)
+      .some(({roles}) => roles.sendVerb)
   );
 }
 
@@ -75,8 +95,10 @@ function getMinPatternScore({code, shape}: Candidate): number {
 
 /** How strongly the text presents the candidate as its code; 0 rejects it. */
 export function scoreCandidate(context: CandidateContext): number {
-  const {candidate, before} = context;
+  const {candidate, before, evidence} = context;
   if (
+    (evidence.hasNonOtpTopic && !evidence.hasOtpAdvice) ||
+    isInTextCommand(context) ||
     before.keyword?.kind === 'nonOtp' ||
     isQuantity(context) ||
     isCoupon(context)

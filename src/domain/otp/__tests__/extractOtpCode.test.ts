@@ -4,6 +4,7 @@ describe('returns a code after its keyword', () => {
   it.each([
     ['Your Kestrel verification code is 482913', '482913'],
     ['Kestrel OTP:-7305 for login', '7305'],
+    ['Kestrel O.T.P: 7305', '7305'],
     ['code 60218', '60218'],
     ['Security code\n90417265', '90417265'],
     ['Your PIN is 0046', '0046'],
@@ -43,6 +44,7 @@ describe('returns only the digits of a formatted code', () => {
     ['Your code is 482 913', '482913'],
     ['Your code is 482-913', '482913'],
     ['Your code is 4 8 2 9 1 3', '482913'],
+    ['Your code is 48-29-13', '482913'],
     ['G-482913 is your sign-in code', '482913'],
     ['Your OTP is QWRT-482913', '482913'],
     ['Your code is 482\u00a0913', '482913'],
@@ -119,6 +121,27 @@ describe('returns a code beside a warning or an offer', () => {
   });
 });
 
+describe('returns a code that has no code noun', () => {
+  it.each([
+    ['Confirm your Kestrel profile with 517402', '517402'],
+    ['Type 517402 on the Kestrel screen', '517402'],
+    ['Kestrel authentication: 7305', '7305'],
+    ['Do not share with anyone: 517402', '517402'],
+  ])('%j', (text, expectedCode) => {
+    expect(extractOtpCode(text)).toBe(expectedCode);
+  });
+});
+
+describe('returns a code beside a service name with another keyword in it', () => {
+  it.each([
+    ['Your Deal Harbor code is 517402', '517402'],
+    ['Your Kestrel Save code is 7305', '7305'],
+    ['Login code Kestrel ID: 517402', '517402'],
+  ])('%j', (text, expectedCode) => {
+    expect(extractOtpCode(text)).toBe(expectedCode);
+  });
+});
+
 describe('returns null for no keyword', () => {
   it.each([
     '',
@@ -153,6 +176,31 @@ describe('returns null for another kind of code', () => {
     'The gate code is 7305',
     'Dial the code *7305# for your balance',
   ])('%j', text => {
+    expect(extractOtpCode(text)).toBeNull();
+  });
+});
+
+describe('returns null for a round amount that has no code noun', () => {
+  it.each([
+    'Activate the yearly plan with 2999',
+    'Activation: 1500',
+    'Use 250000 for the deposit',
+  ])('%j', text => {
+    expect(extractOtpCode(text)).toBeNull();
+  });
+});
+
+describe('returns null for the passcode of a meeting', () => {
+  it.each([
+    'Stand-up at 9. Meeting ID 311 520 7788, passcode 661208',
+    '会议号311520778，密码7305',
+  ])('%j', text => {
+    expect(extractOtpCode(text)).toBeNull();
+  });
+});
+
+describe('returns null for a part of a text to send', () => {
+  it.each(['Text PIN 6093 to 56161 for a new card PIN'])('%j', text => {
     expect(extractOtpCode(text)).toBeNull();
   });
 });

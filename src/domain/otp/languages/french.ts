@@ -17,6 +17,7 @@ export const FRENCH: KeywordTable = {
   filler: 'le, votre, ton, ce, d, l, à, suivant',
   demonstrative: 'ce, suivant',
   preposition: 'au, pour, sur, avec',
+  instrumental: 'avec',
   inputVerb: 'saisissez, saisir, entrez, tapez, utilisez',
   secrecy: 'jamais, personne, partagez, communiquez',
   validity: 'valable, valide, pendant',

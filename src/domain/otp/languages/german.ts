@@ -18,6 +18,7 @@ export const GERMAN: KeywordTable = {
   copula: 'ist, lautet, als',
   filler: 'der, die, das, den, ihr, ihre, ihren, dein, deine, deinen',
   preposition: 'für, unter, vom, von, auf, über',
+  instrumental: 'mit',
   inputVerb: 'gib, geben, verwende*, nutze',
   secrecy: 'niemals, niemand*',
   abbreviation: 'nr',

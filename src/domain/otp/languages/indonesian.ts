@@ -1,6 +1,7 @@
 import type {KeywordTable} from '../keywordTable';
 
 export const INDONESIAN: KeywordTable = {
+  otpNoun: 'nomor verifikasi',
   codeNoun: 'kode, kodenya',
   passwordNoun: 'sandi, kata sandi',
   otpQualifier: 'keamanan, rahasia, akses, konfirmasi',
@@ -14,6 +15,8 @@ export const INDONESIAN: KeywordTable = {
   filler: 'anda, kamu, ini',
   demonstrative: 'ini',
   preposition: 'ke, untuk, dari',
+  instrumental: 'dengan',
+  sendVerb: 'ketik, kirim',
   inputVerb: 'masukkan, gunakan',
   secrecy: 'jangan, siapapun, siapa pun',
   abbreviation: 'rp',

@@ -1,7 +1,8 @@
 import type {KeywordTable} from '../keywordTable';
 
 export const JAPANESE: KeywordTable = {
-  otpNoun: '認証番号, 確認番号, 認証キー, パスコード, 確認用番号, 認証用番号',
+  otpNoun:
+    '認証番号, 確認番号, 認証キー, パスコード, 確認用番号, 認証用番号, ワンタイムキー',
   codeNoun: 'コード',
   passwordNoun: 'パスワード, 暗証番号',
   otpQualifier:

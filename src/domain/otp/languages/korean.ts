@@ -1,7 +1,7 @@
 import type {KeywordTable} from '../keywordTable';
 
 export const KOREAN: KeywordTable = {
-  otpNoun: '인증번호, 확인번호, 보안번호, 인증키',
+  otpNoun: '인증번호, 확인번호, 보안번호, 인증키, 인증코드',
   codeNoun: '코드',
   passwordNoun: '비밀번호',
   otpQualifier: '확인, 보안, 일회용, 임시',

@@ -2,7 +2,7 @@ import type {KeywordTable} from '../keywordTable';
 
 export const PERSIAN: KeywordTable = {
   codeNoun: 'کد, كد',
-  passwordNoun: 'رمز, رمز عبور, گذرواژه',
+  passwordNoun: 'رمز, رمز عبور, گذرواژه, ramz',
   otpQualifier: `پویا, پويا, یکبار, يكبار, یک بار, دوم, امنیتی, امنيتي, تحویل,
     موقت, مصرف`,
   authentication: `تایید, تأیید, تائید, تاييد, ورود, فعالسازی, فعالسازي,

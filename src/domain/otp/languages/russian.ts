@@ -2,7 +2,7 @@ import type {KeywordTable} from '../keywordTable';
 
 export const RUSSIAN: KeywordTable = {
   codeNoun: 'код, кода, кодом, *код, kod',
-  passwordNoun: 'пароль, пин, parol',
+  passwordNoun: 'пароль, пин, parol, ключ',
   otpQualifier: `одноразов*, разовый, проверочн*, проверки, безопасности,
     доступа, секретный, временный, получения, смс, odnorazov*, proverochn*,
     dostupa`,
@@ -12,6 +12,7 @@ export const RUSSIAN: KeywordTable = {
   nonOtpQualifier: `промо, ошибки, бронирования, брони, отслеживания, штрих,
     купона, скидки, клиента, товара`,
   nonOtpContext: 'скидк*, акция, акции, промокод*, бонус*, распродаж*, skidk*',
+  nonOtpTopic: 'одобрена',
   label: `карта, карты, карте, карту, картой, счет, счета, заказ, заказа, номер,
     номеру, тел, баланс, сумма, сумму, остаток, karta, karty, schet, zakaz,
     summa, balans`,
@@ -20,7 +21,9 @@ export const RUSSIAN: KeywordTable = {
   copula: 'это',
   filler: 'ваш, твой, этот, vash',
   demonstrative: 'этот',
-  preposition: 'для, на, по, от, до, dlya',
+  preposition: 'для, на, по, от, до, dlya, в',
+  instrumental: 'с помощью',
+  sendVerb: 'отправьте',
   inputVerb: 'введите, используйте, назовите, vvedite',
   secrecy: 'никому, сообщайте, nikomu',
   abbreviation: 'руб, р, тел',

@@ -1,0 +1,7 @@
+import type {KeywordTable} from '../keywordTable';
+
+export const KANNADA: KeywordTable = {
+  otpNoun: 'ಒಟಿಪಿ, ಓಟಿಪಿ',
+  codeNoun: 'ಕೋಡ್',
+  authentication: 'ಪರಿಶೀಲನೆ',
+};
