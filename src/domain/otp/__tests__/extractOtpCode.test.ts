@@ -136,6 +136,7 @@ describe('returns a code beside a service name with another keyword in it', () =
   it.each([
     ['Your Deal Harbor code is 517402', '517402'],
     ['Your Kestrel Save code is 7305', '7305'],
+    ['Tu código de Kestrel Pago es 517402', '517402'],
     ['Login code Kestrel ID: 517402', '517402'],
   ])('%j', (text, expectedCode) => {
     expect(extractOtpCode(text)).toBe(expectedCode);

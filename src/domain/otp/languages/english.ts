@@ -31,7 +31,7 @@ export const ENGLISH: KeywordTable = {
     dealer, merchant, vendor, biller, scheme, stock, scrip, flight, colour,
     color, door, gate, alarm, wifi, wi fi, meeting, phishing, pincode, unicode,
     encode, decode, to pin code, at pin code, in pin code, service, porting,
-    ticket, license, licence, conference, order, subject, membership, scratch,
+    ticket, license, licence, conference, subject, membership, scratch,
     exam centre, exam center, store credit`,
   nonOtpContext: `off, discount*, sale, offer, offers, promo, coupon*, voucher*,
     cashback, checkout, deal, deals, save, free, win, won, prize, award, bonus,

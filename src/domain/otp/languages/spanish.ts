@@ -10,7 +10,7 @@ export const SPANISH: KeywordTable = {
     restablecer, cambiar, crear, para continuar`,
   nonOtpQualifier: `promocional, descuento, cupón, postal, error, reserva,
     seguimiento, rastreo, barras, cliente, referido, invitación, aprobación,
-    pedido, pago, envío, producto`,
+    pedido, envío, producto, código de pago`,
   nonOtpContext: `descuento*, dto, oferta*, gratis, ahorra, cupón, promoción,
     reserva, vuelo, aprobada`,
   label: `tarjeta, cuenta, terminada en, terminación, pedido, referencia, folio,
