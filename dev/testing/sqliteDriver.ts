@@ -44,10 +44,13 @@ function truncateTextColumns(
   return row;
 }
 
+/** Prepares `sql` on every call, as nitro-sqlite does, so that benchmarks pay the same cost. */
 function runStatement<Row>(
-  statement: Database.Statement,
+  database: Database.Database,
+  sql: string,
   parameters: SqlValue[],
 ): Row[] {
+  const statement = database.prepare(sql);
   const values = parameters.map(convertParameter);
   if (statement.reader) {
     const rows = statement.all(values) as Record<string, unknown>[];
@@ -84,19 +87,8 @@ export function createSqliteDriver(filePath?: string): SqliteDriver {
   }
 
   function createConnection(): SqlConnection {
-    const statementCache = new Map<string, Database.Statement>();
     let pendingCallCount = 0;
     let isClosed = false;
-
-    function prepareStatement(sql: string): Database.Statement {
-      // SQLite applies or reads some pragmas while preparing them.
-      const cached = /^\s*PRAGMA/i.test(sql)
-        ? undefined
-        : statementCache.get(sql);
-      const statement = cached ?? getDatabase().prepare(sql);
-      statementCache.set(sql, statement);
-      return statement;
-    }
 
     function runBatch(statements: SqlStatement[]): void {
       if (areBatchesFailing) {
@@ -105,7 +97,7 @@ export function createSqliteDriver(filePath?: string): SqliteDriver {
       getDatabase().transaction(() => {
         for (const {sql, parameterRows} of statements) {
           for (const parameters of parameterRows) {
-            runStatement(prepareStatement(sql), parameters);
+            runStatement(getDatabase(), sql, parameters);
           }
         }
       })();
@@ -126,7 +118,7 @@ export function createSqliteDriver(filePath?: string): SqliteDriver {
 
     const connection: SqlConnection = {
       query: <Row>(sql: string, parameters: SqlValue[] = []) =>
-        enqueueCall(() => runStatement<Row>(prepareStatement(sql), parameters)),
+        enqueueCall(() => runStatement<Row>(getDatabase(), sql, parameters)),
       executeBatch: statements => enqueueCall(() => runBatch(statements)),
       async close() {
         if (pendingCallCount > 0) {
@@ -166,7 +158,7 @@ export function createSqliteDriver(filePath?: string): SqliteDriver {
     },
     terminateConnection: releaseConnection,
     inspect: <Row>(sql: string, parameters: SqlValue[] = []) =>
-      runStatement<Row>(getDatabase().prepare(sql), parameters),
+      runStatement<Row>(getDatabase(), sql, parameters),
     setBatchesFailing(isFailing) {
       areBatchesFailing = isFailing;
     },

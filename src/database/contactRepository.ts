@@ -1,7 +1,12 @@
 import {foldText} from '../domain/text/foldText';
 import type {Contact} from '../domain/thread';
 import type {Database} from './createDatabase';
-import {createStatement, IN_LIST, toJsonList} from './statements';
+import {
+  createBulkStatements,
+  createStatement,
+  IN_LIST,
+  toJsonList,
+} from './statements';
 
 const SELECT_CONTACTS = `SELECT contact_id AS contactId, name, photo_uri AS photoUri,
   normalized_address AS normalizedAddress FROM contacts`;
@@ -35,16 +40,16 @@ export function saveContactChanges(
       `DELETE FROM contacts WHERE normalized_address ${IN_LIST}`,
       [addressList],
     ),
-    {
-      sql: 'INSERT INTO contacts VALUES (?, ?, ?, ?, ?)',
-      parameterRows: changedContacts.map(contact => [
+    ...createBulkStatements(
+      valuesClause => `INSERT INTO contacts ${valuesClause}`,
+      changedContacts.map(contact => [
         contact.normalizedAddress,
         contact.contactId,
         contact.name,
         contact.photoUri,
         foldText(contact.name),
       ]),
-    },
+    ),
     createStatement(
       `UPDATE messages SET rules_version = 0
        WHERE thread_id IN (SELECT id FROM threads WHERE id ${IN_LIST} OR participants IS NOT NULL)

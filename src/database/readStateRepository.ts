@@ -77,15 +77,18 @@ export function listPendingReadStates(
 }
 
 /** A message whose state has changed again since `isRead` was written stays pending. */
-export function confirmReadStates(
+export async function confirmReadStates(
   database: Database,
   writes: PendingWrite[],
   isRead: boolean,
 ): Promise<void> {
-  return database.write([
-    {
-      sql: 'UPDATE messages SET is_read_pending = 0 WHERE id = ? AND is_read = ?',
-      parameterRows: writes.map(write => [write.messageId, Number(isRead)]),
-    },
+  if (writes.length === 0) {
+    return;
+  }
+  await database.write([
+    createStatement(
+      `UPDATE messages SET is_read_pending = 0 WHERE id ${IN_LIST} AND is_read = ?`,
+      [toJsonList(writes.map(write => write.messageId)), Number(isRead)],
+    ),
   ]);
 }

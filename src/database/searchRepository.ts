@@ -39,7 +39,7 @@ export function searchMessages(
   );
 }
 
-/** Lists the most recent threads whose address, or whose member's contact name, matches. */
+/** Lists the most recently active threads whose address, or whose member's contact name, matches. */
 export async function searchThreads(
   database: Database,
   {terms, digits}: SenderQuery,
@@ -48,13 +48,13 @@ export async function searchThreads(
     `WITH named AS MATERIALIZED (
        SELECT normalized_address FROM contacts WHERE ${buildTermsCondition('search_text', terms)}
      ), matched AS (
-       SELECT s.thread_id, s.message_id FROM threads
+       SELECT s.thread_id, s.message_id FROM threads INDEXED BY threads_by_activity
        CROSS JOIN thread_summaries s ON s.thread_id = threads.id AND s.tab = 'all'
        WHERE (${buildTermsCondition('search_text', terms)}) OR instr(threads.id, ?)
          OR threads.id IN named
          OR (participants IS NOT NULL AND EXISTS (
            SELECT 1 FROM json_each(participants) WHERE value IN named))
-       ORDER BY s.timestamp DESC LIMIT ${MAX_SENDER_MATCHES}
+       ORDER BY newest_timestamp DESC LIMIT ${MAX_SENDER_MATCHES}
      )
      SELECT ${THREAD_COLUMNS}, ${MESSAGE_COLUMNS}
      FROM matched

@@ -16,10 +16,14 @@ export function getStorageFault(error: unknown): StorageFault | null {
     return 'newerVersion';
   }
   const description = String(error);
-  if (description.includes('database or disk is full')) {
+  if (/database or disk is full|ENOSPC/.test(description)) {
     return 'diskFull';
   }
-  if (/disk image is malformed|file is not a database/.test(description)) {
+  if (
+    /disk image is malformed|malformed database schema|file is not a database/.test(
+      description,
+    )
+  ) {
     return 'corrupt';
   }
   return null;

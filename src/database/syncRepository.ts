@@ -5,8 +5,13 @@ import type {SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
 import {CLEAR_SENT_DRAFTS} from './draftRepository';
 import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
-import {createStatement, IN_LIST, toJsonList} from './statements';
-import {buildSummaryStatements} from './threadSummaries';
+import {
+  createBulkStatements,
+  createStatement,
+  IN_LIST,
+  toJsonList,
+} from './statements';
+import {buildInsertionSummaryStatements} from './threadSummaries';
 
 /** The fields that the system store may change after a message is stored. */
 export interface StoreState {
@@ -84,24 +89,30 @@ export async function readBodies(
 }
 
 // Only a message at least as new as the thread's newest unarchives it, so imported history does not.
-const UPSERT_THREAD = `INSERT INTO threads (id, address, participants, search_text, newest_timestamp)
-  VALUES (?, ?, ?, ?, ?)
-  ON CONFLICT DO UPDATE SET address = excluded.address, search_text = excluded.search_text,
-    newest_timestamp = excluded.newest_timestamp, is_archived = 0
-  WHERE excluded.newest_timestamp >= newest_timestamp`;
+function buildThreadUpsert(valuesClause: string): string {
+  return `INSERT INTO threads (id, address, participants, search_text, newest_timestamp)
+    ${valuesClause}
+    ON CONFLICT DO UPDATE SET address = excluded.address, search_text = excluded.search_text,
+      newest_timestamp = excluded.newest_timestamp, is_archived = 0
+    WHERE excluded.newest_timestamp >= newest_timestamp`;
+}
 
-const INSERT_MESSAGE = `INSERT INTO messages (
-    system_id, status, is_delivered, is_read, is_download_pending,
-    thread_id, is_mms, timestamp, direction, address, normalized_address, attachment_count,
-    subscription_id, rules_version, category, risk_score, risk_details, otp_code,
-    otp_expiry_seconds, search_text, body, is_sender_trusted
-  ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?,
-    (SELECT is_trusted FROM threads WHERE id = ?))`;
+// OR FAIL saves SQLite a statement journal. A failure still rolls back the whole batch.
+function buildMessageInsert(valuesClause: string): string {
+  return `INSERT OR FAIL INTO messages (
+      thread_id, system_id, status, is_delivered, is_read, is_download_pending,
+      is_mms, timestamp, direction, address, normalized_address, attachment_count,
+      subscription_id, rules_version, category, risk_score, risk_details, otp_code,
+      otp_expiry_seconds, search_text, body, is_sender_trusted
+    ) SELECT *, (SELECT is_trusted FROM threads WHERE id = column1) FROM (${valuesClause})`;
+}
 
 // A read state that the user changed wins until the system store has received it.
-const UPDATE_STATE = `UPDATE messages SET system_id = ?, status = ?, is_delivered = ?,
-    is_read = iif(is_read_pending, is_read, ?), is_download_pending = ?
-  WHERE id = ?`;
+function buildStateUpdate(valuesClause: string): string {
+  return `UPDATE messages SET system_id = column2, status = column3, is_delivered = column4,
+      is_read = iif(is_read_pending, is_read, column5), is_download_pending = column6
+    FROM (${valuesClause}) WHERE id = column1`;
+}
 
 function toStateValues(state: StoreState): SqlValue[] {
   return [
@@ -115,8 +126,9 @@ function toStateValues(state: StoreState): SqlValue[] {
 
 function toMessageValues(message: NewMessage): SqlValue[] {
   const {verdict} = message;
-  return toStateValues(message.state).concat([
+  return [
     message.threadId,
+    ...toStateValues(message.state),
     Number(message.isMms),
     message.timestamp,
     message.direction,
@@ -132,8 +144,7 @@ function toMessageValues(message: NewMessage): SqlValue[] {
     verdict.otpExpirySeconds,
     foldText(message.body),
     message.body,
-    message.threadId,
-  ]);
+  ];
 }
 
 function toThreadValues(message: NewMessage): SqlValue[] {
@@ -163,24 +174,28 @@ export function saveBatch(
   );
   const hasOutgoing = newMessages.some(({direction}) => direction === 'out');
   return database.write([
-    {
-      sql: UPSERT_THREAD,
-      parameterRows: [...newestByThreadId.values()].map(toThreadValues),
-    },
-    {sql: INSERT_MESSAGE, parameterRows: newMessages.map(toMessageValues)},
-    {
-      sql: 'UPDATE threads SET has_sent_code = 1 WHERE id = ?',
-      parameterRows: [...codeThreadIds].map(threadId => [threadId]),
-    },
+    ...createBulkStatements(
+      buildThreadUpsert,
+      [...newestByThreadId.values()].map(toThreadValues),
+    ),
+    ...createBulkStatements(
+      buildMessageInsert,
+      newMessages.map(toMessageValues),
+    ),
+    ...createBulkStatements(
+      valuesClause =>
+        `UPDATE threads SET has_sent_code = 1 WHERE id IN (${valuesClause}) AND NOT has_sent_code`,
+      [...codeThreadIds].map(threadId => [threadId]),
+    ),
     ...(hasOutgoing ? [CLEAR_SENT_DRAFTS] : []),
-    {
-      sql: UPDATE_STATE,
-      parameterRows: updates.map(({messageId, state}) => [
-        ...toStateValues(state),
-        messageId,
-      ]),
-    },
-    ...buildSummaryStatements(newestByThreadId.keys()),
+    ...createBulkStatements(
+      buildStateUpdate,
+      updates.map(({messageId, state}) => [messageId, ...toStateValues(state)]),
+    ),
+    ...buildInsertionSummaryStatements(
+      newestByThreadId.keys(),
+      newMessages.length,
+    ),
   ]);
 }
 

@@ -2,7 +2,7 @@ import type {Message} from '../domain/message';
 import type {Category, Verdict} from '../domain/verdict';
 import type {Database} from './createDatabase';
 import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
-import {createStatement} from './statements';
+import {createBulkStatements, createStatement} from './statements';
 import {buildSummaryStatements} from './threadSummaries';
 
 export interface OutdatedMessage {
@@ -27,11 +27,10 @@ export function setUserOverride(
   ]);
 }
 
-/** Lists, in id order after `afterId`, the local verdicts that `rulesVersion` did not produce. */
+/** Lists the local verdicts that `rulesVersion` did not produce. */
 export async function listOutdatedMessages(
   database: Database,
   rulesVersion: number,
-  afterId: number,
   limit: number,
 ): Promise<OutdatedMessage[]> {
   const rows = await database.query<
@@ -39,10 +38,11 @@ export async function listOutdatedMessages(
   >(
     `SELECT id, thread_id AS threadId, address, normalized_address AS normalizedAddress,
        ${BODY_COLUMN}
-     FROM messages m
-     WHERE id > ? AND rules_version <> ? AND direction = 'in' AND category_source = 'local'
-     ORDER BY id LIMIT ?`,
-    [afterId, rulesVersion, limit],
+     FROM messages m WHERE id IN (
+       SELECT id FROM messages
+       WHERE (rules_version < ? OR rules_version > ?) AND direction = 'in' AND category_source = 'local'
+       LIMIT ?)`,
+    [rulesVersion, rulesVersion, limit],
   );
   return rows.map(row => ({...row, body: parseBody(row)}));
 }
@@ -54,20 +54,21 @@ export function saveLocalVerdicts(
   updates: {message: OutdatedMessage; verdict: Verdict}[],
 ): Promise<void> {
   return database.write([
-    {
-      sql: `UPDATE messages SET rules_version = ?, category = ?, risk_score = ?, risk_details = ?,
-              otp_code = ?, otp_expiry_seconds = ?
-            WHERE id = ? AND category_source = 'local'`,
-      parameterRows: updates.map(({message, verdict}) => [
+    ...createBulkStatements(
+      valuesClause =>
+        `UPDATE messages SET rules_version = column2, category = column3, risk_score = column4,
+           risk_details = column5, otp_code = column6, otp_expiry_seconds = column7
+         FROM (${valuesClause}) WHERE id = column1 AND category_source = 'local'`,
+      updates.map(({message, verdict}) => [
+        message.id,
         rulesVersion,
         verdict.category,
         verdict.riskScore,
         serializeRiskDetails(verdict),
         verdict.otpCode,
         verdict.otpExpirySeconds,
-        message.id,
       ]),
-    },
+    ),
     ...buildSummaryStatements(updates.map(({message}) => message.threadId)),
   ]);
 }

@@ -35,7 +35,7 @@ test.each([
     );
 
     expect(
-      await listOutdatedMessages(database, RULES_VERSION, 0, 10),
+      await listOutdatedMessages(database, RULES_VERSION, 10),
     ).toMatchObject([{address: friend}]);
   },
 );

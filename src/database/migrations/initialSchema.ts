@@ -45,6 +45,8 @@ export const initialSchema = [
     WHERE is_read = 0 AND delete_after IS NULL`,
   `CREATE INDEX messages_with_code ON messages (timestamp)
     WHERE otp_code IS NOT NULL AND delete_after IS NULL`,
+  `CREATE INDEX local_verdicts ON messages (rules_version)
+    WHERE direction = 'in' AND category_source = 'local'`,
   'CREATE INDEX pending_read_states ON messages (id) WHERE is_read_pending = 1',
   'CREATE INDEX pending_deletions ON messages (id) WHERE delete_after IS NOT NULL',
   `CREATE INDEX pending_sends ON messages (id) WHERE status = 'sending'`,
@@ -79,6 +81,8 @@ export const initialSchema = [
     draft_saved_at INTEGER NOT NULL DEFAULT 0,
     draft TEXT NOT NULL DEFAULT ''
   ) STRICT, WITHOUT ROWID`,
+  // Covers the sender search, which stops at its first matches.
+  'CREATE INDEX threads_by_activity ON threads (newest_timestamp, search_text, participants)',
   `CREATE INDEX threads_with_draft ON threads (draft_saved_at) WHERE draft <> ''`,
   'CREATE INDEX blocked_threads ON threads (id) WHERE is_blocked = 1',
 

@@ -115,7 +115,8 @@ function toUnstoredSource(delivery: Delivery): SourceMessage {
 export function createIngestion(context: ServiceContext) {
   const {database, device, sms, storeMutex} = context;
   const normalizedAddresses = new Map<string, string>();
-  device.store.subscribe(() => normalizedAddresses.clear());
+  const clearAddressCache = () => normalizedAddresses.clear();
+  device.store.subscribe(clearAddressCache);
 
   function normalizeOnce(address: string): string {
     let normalized = normalizedAddresses.get(address);
@@ -233,6 +234,8 @@ export function createIngestion(context: ServiceContext) {
   }
 
   return {
+    clearAddressCache,
+
     /** Ingests about `size` rows older than `beforeDate`. */
     ingestBatch: (table: StoreTable, beforeDate: number, size: number) =>
       ingestHeaders(() => readHeaderBatch(sms, table, beforeDate, size)),

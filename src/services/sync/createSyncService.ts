@@ -179,6 +179,13 @@ export function createSyncService(
     importStore,
     syncContacts,
 
+    /** Forgets all that is held in memory about the messages, once the database has been deleted. */
+    reset(): void {
+      importStore.setState(importStore.getInitialState());
+      storeChanges = [];
+      ingestion.clearAddressCache();
+    },
+
     async loadImportProgress(): Promise<void> {
       if (await isImportComplete(database)) {
         importStore.setState({status: 'complete'});

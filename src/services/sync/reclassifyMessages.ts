@@ -13,16 +13,13 @@ export async function reclassifyMessages(
 ): Promise<void> {
   const {database, work} = context;
   const signal = work.getSignal();
-  let afterId = 0;
   while (!signal.aborted) {
     const messages = await listOutdatedMessages(
       database,
       RULES_VERSION,
-      afterId,
       BATCH_SIZE,
     );
-    const lastMessage = messages[messages.length - 1];
-    if (lastMessage === undefined) {
+    if (messages.length === 0) {
       return;
     }
     const classifyMessage = await createLocalClassifier(
@@ -34,6 +31,5 @@ export async function reclassifyMessages(
       RULES_VERSION,
       messages.map(message => ({message, verdict: classifyMessage(message)})),
     );
-    afterId = lastMessage.id;
   }
 }
