@@ -1,7 +1,6 @@
 import {cleanAddress} from './cleanAddress';
 
-export type AddressKind =
-  'phone' | 'shortCode' | 'senderId' | 'email' | 'unknown';
+type AddressKind = 'phone' | 'shortCode' | 'senderId' | 'email' | 'unknown';
 
 const MAX_SHORT_CODE_LENGTH = 6;
 const NUMBER_CHARACTERS = /^[\d\s+().,/\u2010-\u2015\u2212-]*$/;

@@ -1,3 +1,4 @@
+import {memoize} from '../memoize';
 import {cleanAddress} from './cleanAddress';
 
 /**
@@ -7,7 +8,7 @@ import {cleanAddress} from './cleanAddress';
 const INDIAN_HEADER = /^[A-Z]{2}-([A-Z\d]{6,9})(?:-[PSTG])?$/;
 
 /** Returns `senderId` in upper case, without the Indian operator prefix and type suffix. */
-export function normalizeSenderId(senderId: string): string {
+export const normalizeSenderId = memoize((senderId): string => {
   const upperCaseId = cleanAddress(senderId)
     .replace(/[\s,]+/g, ' ')
     .trim()
@@ -19,4 +20,4 @@ export function normalizeSenderId(senderId: string): string {
   }
   // A numeric name keeps a placeholder prefix, so that it is not taken for a short code.
   return /^\d+$/.test(name) ? `ID-${name}` : name;
-}
+});

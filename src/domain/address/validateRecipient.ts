@@ -4,9 +4,9 @@ import {getAddressKind} from './getAddressKind';
 import {normalizeAddress} from './normalizeAddress';
 import {parsePhoneNumber} from './parsePhoneNumber';
 
-export type RecipientError = 'empty' | 'tooShort' | 'tooLong' | 'invalid';
+type RecipientError = 'empty' | 'tooShort' | 'tooLong' | 'invalid';
 
-export type RecipientValidation =
+type RecipientValidation =
   {isValid: true; address: string} | {isValid: false; error: RecipientError};
 
 const MIN_SHORT_CODE_LENGTH = 3;

@@ -1,4 +1,3 @@
-import {isPlainAscii} from '../text/isPlainAscii';
 import {removeInvisibleCharacters} from '../text/removeInvisibleCharacters';
 import {findLinks} from './findLinks';
 import type {Link} from './link';
@@ -33,13 +32,14 @@ export function findDisguisedLinks(text: string): Link[] {
   const splitLinks = SPLIT_LINK_MARKER.test(text)
     ? revealLinks(text, SPLIT_LINKS, word => word.replace(DOTS, '.'))
     : [];
-  const encodedLinks =
-    !isPlainAscii(text) && ENCODED_LINK_MARKER.test(text)
-      ? revealLinks(text, WORDS, word =>
-          removeInvisibleCharacters(word).normalize('NFKC'),
-        )
-      : [];
-  return splitLinks.concat(encodedLinks).sort((a, b) => a.start - b.start);
+  const encodedLinks = ENCODED_LINK_MARKER.test(text)
+    ? revealLinks(text, WORDS, word =>
+        removeInvisibleCharacters(word).normalize('NFKC'),
+      )
+    : [];
+  return encodedLinks.length === 0
+    ? splitLinks
+    : splitLinks.concat(encodedLinks).sort((a, b) => a.start - b.start);
 }
 
 function revealLinks(

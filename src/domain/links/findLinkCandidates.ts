@@ -5,8 +5,12 @@ const LINK_MARKERS =
   /\.(?:[a-zA-Z\u00c0-\u1fff]{2}|\d{1,3}\.\d{1,3}\.\d)|:\/\//g;
 
 /** Whitespace, and the Thai and East Asian characters that touch a link without a space. */
-const SEPARATOR = /[\s\u0e00-\u0e7f\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef]/;
-const SEPARATORS = new RegExp(SEPARATOR, 'g');
+const SEPARATOR = String.raw`\s\u0e00-\u0e7f\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef`;
+/** At `lastIndex`, the start of the surrounding word (group 1) and its rest (the match). */
+const SURROUNDING_WORD = new RegExp(
+  `(?<=([^${SEPARATOR}]*))[^${SEPARATOR}]*`,
+  'y',
+);
 
 /** Returns the ranges of the words in `text` that may contain a link. */
 export function findLinkCandidates(text: string): TextRange[] {
@@ -14,12 +18,10 @@ export function findLinkCandidates(text: string): TextRange[] {
   LINK_MARKERS.lastIndex = 0;
   let marker = LINK_MARKERS.exec(text);
   while (marker) {
-    let start = marker.index;
-    while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) {
-      start--;
-    }
-    SEPARATORS.lastIndex = marker.index;
-    const end = SEPARATORS.exec(text)?.index ?? text.length;
+    SURROUNDING_WORD.lastIndex = marker.index;
+    const word = SURROUNDING_WORD.exec(text);
+    const start = marker.index - (word?.[1]?.length ?? 0);
+    const end = SURROUNDING_WORD.lastIndex;
     candidates.push({start, end});
     LINK_MARKERS.lastIndex = end;
     marker = LINK_MARKERS.exec(text);

@@ -5,7 +5,11 @@ import {foldText} from '../text/foldText';
 import type {ClassificationInput} from '../verdict';
 import {getSenderRole, isStranger} from './getSenderRole';
 import {classifyHost} from './hosts/classifyHost';
-import type {MessageAnalysis, MessageWording} from './messageAnalysis';
+import type {
+  ClassifiedLink,
+  MessageAnalysis,
+  MessageWording,
+} from './messageAnalysis';
 import {
   findAllPhrases,
   findBasePhrases,
@@ -14,6 +18,8 @@ import {
 import {tokenize} from './tokenize';
 
 const PHONE_NUMBER = /\+?\(?\d(?:[ ().-]{0,2}\d){9,13}/;
+/** Every `PHONE_NUMBER` contains this, which is faster to search for. */
+const PHONE_NUMBER_MARKER = /\d[\d ().-]{9}/;
 /** Numbers in the original toll-free range are scarce, so established companies hold them. */
 const COMPANY_HOTLINE = /^\+?[01]?[ (.-]*800/;
 /** A browser ignores what precedes the @ in https://bank.example@other.example. */
@@ -27,20 +33,17 @@ export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
   const prose = maskLinks(textWithoutDisguises, plainLinks);
   const tokens = tokenize(foldText(prose));
   const senderRole = getSenderRole(input);
+  const hasLink = prose !== text;
   const canHavePretext =
     senderRole !== 'contact' &&
-    (isStranger(senderRole) || prose !== text || PHONE_NUMBER.test(prose));
+    (hasLink || isStranger(senderRole) || hasPhoneNumber(prose));
   const phrases = canHavePretext
     ? findAllPhrases(tokens)
     : findBasePhrases(tokens);
   const wording = {sender, senderRole, prose, tokens, phrases};
-  const webLinks = [...plainLinks, ...disguisedLinks]
-    .filter(link => link.kind === 'web')
-    .map(link => ({
-      ...link,
-      hostClass: classifyHost(link, wording),
-      isDisguised: disguisedLinks.includes(link) || USER_INFO.test(link.url),
-    }));
+  const webLinks = hasLink
+    ? classifyWebLinks(plainLinks, disguisedLinks, wording)
+    : [];
   return {
     sender,
     senderRole,
@@ -48,19 +51,47 @@ export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
     tokens,
     phrases,
     webLinks,
-    unverifiedLinks: webLinks.filter(
-      ({hostClass}) => hostClass !== 'official' && hostClass !== 'senderOwned',
-    ),
-    callbackAddress: findCallbackAddress(wording, plainLinks),
+    unverifiedLinks: webLinks.filter(isUnverified),
+    callbackAddress: canHavePretext
+      ? findCallbackAddress(wording, plainLinks)
+      : null,
   };
 }
 
 function maskLinks(text: string, links: Link[]): string {
+  if (links.length === 0) {
+    return text;
+  }
   let prose = '';
   for (const {start, end} of links) {
     prose = (prose + text.slice(prose.length, start)).padEnd(end);
   }
   return prose + text.slice(prose.length);
+}
+
+function hasPhoneNumber(prose: string): boolean {
+  return PHONE_NUMBER_MARKER.test(prose) && PHONE_NUMBER.test(prose);
+}
+
+function classifyWebLinks(
+  plainLinks: Link[],
+  disguisedLinks: Link[],
+  wording: MessageWording,
+): ClassifiedLink[] {
+  return plainLinks
+    .concat(disguisedLinks)
+    .filter(link => link.kind === 'web')
+    .map(link => ({
+      text: link.text,
+      url: link.url,
+      host: link.host,
+      hostClass: classifyHost(link, wording),
+      isDisguised: disguisedLinks.includes(link) || USER_INFO.test(link.url),
+    }));
+}
+
+function isUnverified({hostClass}: ClassifiedLink): boolean {
+  return hostClass !== 'official' && hostClass !== 'senderOwned';
 }
 
 function findCallbackAddress(

@@ -19,21 +19,24 @@ export function assessRisk(
 ): RiskAssessment {
   const analysis = analyzeMessage(input);
   const context: SignalContext = {isOtp, earlierFindings: []};
-  let points = 0;
-  for (const detectSignal of selectSignals(analysis)) {
-    const findings = detectSignal(analysis, context);
-    if (findings.length > 0) {
-      points += Math.max(...findings.map(finding => finding.points));
-      context.earlierFindings.push(...findings);
-    }
-  }
   const assessment: RiskAssessment = {
-    riskScore: Math.min(points, MAX_RISK_SCORE),
+    riskScore: 0,
     reasons: [],
     reasonEvidence: {},
     riskyLinks: [],
   };
-  context.earlierFindings.forEach(finding => addFinding(assessment, finding));
+  selectSignals(analysis).forEach(detectSignal => {
+    const findings = detectSignal(analysis, context);
+    if (findings.length > 0) {
+      const points = Math.max(...findings.map(finding => finding.points));
+      assessment.riskScore = Math.min(
+        assessment.riskScore + points,
+        MAX_RISK_SCORE,
+      );
+      findings.forEach(finding => addFinding(assessment, finding));
+      context.earlierFindings.push(...findings);
+    }
+  });
   return assessment;
 }
 

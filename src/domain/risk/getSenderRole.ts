@@ -1,4 +1,5 @@
 import {getAddressKind} from '../address/getAddressKind';
+import {memoize} from '../memoize';
 import type {ClassificationInput} from '../verdict';
 
 /**
@@ -11,16 +12,7 @@ export type SenderRole =
 /** A short code, or an Indian header such as VM-HDFCBK. */
 const REGISTERED_SENDER = /^(?:\d{3,6}$|[A-Z]{2}-[A-Z\d]{6})/i;
 
-export function getSenderRole({
-  sender,
-  isKnownSender,
-}: ClassificationInput): SenderRole {
-  if (sender === null) {
-    return 'unverified';
-  }
-  if (isKnownSender) {
-    return 'contact';
-  }
+const getNonContactRole = memoize((sender): SenderRole => {
   if (REGISTERED_SENDER.test(sender)) {
     return 'registered';
   }
@@ -28,6 +20,16 @@ export function getSenderRole({
   return addressKind === 'phone' || addressKind === 'email'
     ? addressKind
     : 'unverified';
+});
+
+export function getSenderRole({
+  sender,
+  isKnownSender,
+}: ClassificationInput): SenderRole {
+  if (sender === null) {
+    return 'unverified';
+  }
+  return isKnownSender ? 'contact' : getNonContactRole(sender);
 }
 
 /** Whether the sender is a phone number or e-mail address that is not a known contact. */

@@ -1,7 +1,7 @@
 import type {Link} from '../links/link';
 import type {SenderRole} from './getSenderRole';
 import type {HostClass} from './hosts/classifyHost';
-import type {PhraseMatch} from './phrases/phraseIndex';
+import type {PhraseMatch} from './phrases/matchPhrases';
 
 export interface MessageWording {
   sender: string | null;
@@ -13,7 +13,7 @@ export interface MessageWording {
   phrases: PhraseMatch[];
 }
 
-export interface ClassifiedLink extends Link {
+export interface ClassifiedLink extends Pick<Link, 'text' | 'url' | 'host'> {
   hostClass: HostClass;
   isDisguised: boolean;
 }

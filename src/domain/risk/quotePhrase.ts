@@ -1,7 +1,7 @@
 import {foldText} from '../text/foldText';
 import {mapToOriginalRanges} from '../text/mapToOriginalRanges';
 import type {MessageWording} from './messageAnalysis';
-import type {PhraseMatch} from './phrases/phraseIndex';
+import type {PhraseMatch} from './phrases/matchPhrases';
 
 /** Returns `phrase` as the message spells it. */
 export function quotePhrase(

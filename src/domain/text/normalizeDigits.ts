@@ -1,21 +1,17 @@
+import {memoize} from '../memoize';
+
 /** U+0660 is the first decimal digit outside ASCII. */
 const POSSIBLE_NON_ASCII_DIGIT = /[\u0660-\uffff]/;
 const DECIMAL_DIGIT = /\p{Nd}/u;
-const DECIMAL_DIGITS = /\p{Nd}/gu;
+const NON_ASCII_DIGITS = /\p{Nd}(?<![0-9])/gu;
 
-const asciiDigitCache = new Map<string, string>();
+const toAsciiDigit = memoize(digit => String(getDigitValue(digit)));
 
 /** Replaces every Unicode decimal digit in `text` with its ASCII digit. */
 export function normalizeDigits(text: string): string {
   return POSSIBLE_NON_ASCII_DIGIT.test(text)
-    ? text.replace(DECIMAL_DIGITS, toAsciiDigit)
+    ? text.replace(NON_ASCII_DIGITS, toAsciiDigit)
     : text;
-}
-
-function toAsciiDigit(digit: string): string {
-  const asciiDigit = asciiDigitCache.get(digit) ?? String(getDigitValue(digit));
-  asciiDigitCache.set(digit, asciiDigit);
-  return asciiDigit;
 }
 
 /** Unicode encodes decimal digits in contiguous runs of 0 to 9, and some runs are adjacent. */

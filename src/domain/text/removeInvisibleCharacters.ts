@@ -1,5 +1,5 @@
 const INVISIBLE_CHARACTERS =
-  /(?![\t\n\r])[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+  /[\p{Cc}\p{Default_Ignorable_Code_Point}](?<![\t\n\r])/gu;
 
 /** Removes control, zero-width and bidirectional characters; keeps tabs and line breaks. */
 export function removeInvisibleCharacters(text: string): string {

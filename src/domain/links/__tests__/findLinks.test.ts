@@ -28,6 +28,13 @@ describe('findLinks', () => {
     expect(findLinks(message)).toMatchObject([{text, host}]);
   });
 
+  test('gives each link of a repeated origin its own range and path', () => {
+    expect(findLinks('example.com/a or example.com/b?c=1.')).toMatchObject([
+      {start: 0, end: 13, url: 'http://example.com/a'},
+      {start: 17, end: 34, url: 'http://example.com/b?c=1'},
+    ]);
+  });
+
   test.each([
     ['https://bank.example.com@example.net/login', 'example.net'],
     ['https://bank.example.com:443@example.net', 'example.net'],

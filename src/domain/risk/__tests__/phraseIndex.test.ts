@@ -1,4 +1,5 @@
-import {buildPhraseIndex, matchPhrases} from '../phrases/phraseIndex';
+import {matchPhrases} from '../phrases/matchPhrases';
+import {buildPhraseIndex} from '../phrases/phraseIndex';
 import {tokenize} from '../tokenize';
 
 test.each([
@@ -27,4 +28,17 @@ test.each([
   expect(
     matches.map(({start, end}) => tokens.slice(start, end).join(' ')),
   ).toEqual(expected);
+});
+
+test('orders phrases of equal range by pattern', () => {
+  const index = buildPhraseIndex([
+    {taxPretext: ['unclaimed * funds'], prizePretext: ['unclaimed funds']},
+  ]);
+
+  const matches = matchPhrases(index, ['unclaimed', 'funds']);
+
+  expect(matches.map(({group}) => group)).toEqual([
+    'taxPretext',
+    'prizePretext',
+  ]);
 });

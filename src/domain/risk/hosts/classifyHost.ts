@@ -2,6 +2,7 @@ import {isIpHost} from '../../links/isIpHost';
 import {isShortenerHost} from '../../links/isShortenerHost';
 import {isWithinDomains} from '../../links/isWithinDomains';
 import type {Link} from '../../links/link';
+import {memoize} from '../../memoize';
 import {BRANDS} from '../brands/brandDirectory';
 import {isOfficialHost} from '../brands/isOfficialHost';
 import type {MessageWording} from '../messageAnalysis';
@@ -38,12 +39,10 @@ const JOINED_WORDS =
 const BUSINESS_SHORT_LINK =
   /(?:^|[/.])[a-z][a-z\d-]{1,6}\.(?:ai|co|in|io|it|ly|me|sh|to|app|link)\/\S/i;
 
-export function classifyHost(
-  {host, text, url}: Link,
-  wording: MessageWording,
-): HostClass {
+/** Returns the class that the host has whatever the link's path and the message's wording. */
+const classifyHostName = memoize((host): HostClass => {
   if (isShortenerHost(host)) {
-    return MAPS_LINK.test(url) ? 'official' : 'shortener';
+    return 'shortener';
   }
   if (isIpHost(host)) {
     return 'ip';
@@ -64,11 +63,25 @@ export function classifyHost(
   if (isLookalikeHost(parts)) {
     return 'lookalike';
   }
-  if (parts.reputation !== 'ordinary') {
-    return JOINED_WORDS.test(text) ? 'lowCost' : parts.reputation;
+  return parts.reputation === 'ordinary' ? 'unknown' : parts.reputation;
+});
+
+export function classifyHost(
+  {host, text, url}: Link,
+  wording: MessageWording,
+): HostClass {
+  const hostClass = classifyHostName(host);
+  switch (hostClass) {
+    case 'shortener':
+      return MAPS_LINK.test(url) ? 'official' : hostClass;
+    case 'highAbuse':
+      return JOINED_WORDS.test(text) ? 'lowCost' : hostClass;
+    case 'unknown':
+      if (isSenderDomain(parseHost(host), wording)) {
+        return 'senderOwned';
+      }
+      return BUSINESS_SHORT_LINK.test(text) ? 'businessShortener' : hostClass;
+    default:
+      return hostClass;
   }
-  if (isSenderDomain(parts, wording)) {
-    return 'senderOwned';
-  }
-  return BUSINESS_SHORT_LINK.test(text) ? 'businessShortener' : 'unknown';
 }

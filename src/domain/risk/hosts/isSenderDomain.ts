@@ -15,10 +15,10 @@ export function isSenderDomain(
   parts: HostParts,
   wording: MessageWording,
 ): boolean {
-  const name = parts.name.replaceAll('-', '');
   if (parts.baitWordCount > 0) {
     return false;
   }
+  const name = parts.name.replaceAll('-', '');
   const tokens = wording.tokens.slice(0, MAX_SEARCHED_TOKEN_COUNT);
   // A listed brand's domains are known, so other words of its message name no domain.
   const hasBrandLabel = wording.phrases.some(
@@ -59,7 +59,7 @@ function containsSenderLabel(name: string, prose: string): boolean {
   return label !== undefined && name.includes(label.toLowerCase());
 }
 
-/** The sender ID, the opening words and the first brand: the places where a sender is named. */
+/** The sender ID, the opening words and the first brand: each can name the sender. */
 function getSenderNames({sender, tokens, phrases}: MessageWording): string[] {
   const brandIndex = phrases.find(({group}) => group === 'brand')?.start ?? 0;
   return [
@@ -72,11 +72,14 @@ function getSenderNames({sender, tokens, phrases}: MessageWording): string[] {
 
 /** Whether `name` is `senderName` with letters left out, as "elmbk" is of "elmbank". */
 function isAbbreviation(name: string, senderName: string): boolean {
+  if (name[0] !== senderName[0]) {
+    return false;
+  }
   let matchedCount = 0;
   for (const letter of senderName) {
     if (letter === name[matchedCount]) {
       matchedCount++;
     }
   }
-  return name[0] === senderName[0] && matchedCount === name.length;
+  return matchedCount === name.length;
 }

@@ -1,8 +1,9 @@
 import {getPublicSuffix} from 'tldts';
 import {isWithinDomains} from '../../links/isWithinDomains';
+import {memoize} from '../../memoize';
 import {BAIT_WORDS, HIGH_ABUSE_DOMAINS, LOW_COST_DOMAINS} from './hostLists';
 
-export type HostReputation = 'ordinary' | 'lowCost' | 'highAbuse';
+type HostReputation = 'ordinary' | 'lowCost' | 'highAbuse';
 
 /** The parts of a host, with those of pay.example.co.uk as examples. */
 export interface HostParts {
@@ -20,7 +21,7 @@ export interface HostParts {
 /** Names registered in bulk are numbered: win777, 8k841. */
 const SERIAL_NAME = /[a-z]\d{2}|[a-z]\d[a-z]|\d{3}/;
 
-export function parseHost(host: string): HostParts {
+export const parseHost = memoize((host): Readonly<HostParts> => {
   const suffix =
     getPublicSuffix(host, {
       allowPrivateDomains: true,
@@ -35,7 +36,7 @@ export function parseHost(host: string): HostParts {
     baitWordCount: name.match(BAIT_WORDS)?.length ?? 0,
     reputation: getReputation(host, name),
   };
-}
+});
 
 function getReputation(host: string, name: string): HostReputation {
   if (isWithinDomains(host, HIGH_ABUSE_DOMAINS)) {

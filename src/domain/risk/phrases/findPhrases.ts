@@ -1,10 +1,6 @@
 import {BRANDS} from '../brands/brandDirectory';
-import {
-  buildPhraseIndex,
-  matchPhrases,
-  type PhraseIndex,
-  type PhraseMatch,
-} from './phraseIndex';
+import {matchPhrases, type PhraseMatch} from './matchPhrases';
+import {buildPhraseIndex, type PhraseIndex} from './phraseIndex';
 import type {PhraseGroup} from './phraseList';
 import {PHRASE_LISTS} from './phraseLists';
 

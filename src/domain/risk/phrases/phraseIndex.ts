@@ -1,139 +1,114 @@
+import {memoize} from '../../memoize';
 import {foldText} from '../../text/foldText';
-import {
-  isNumber,
-  isSentenceEnd,
-  isUnspacedCharacter,
-  tokenize,
-} from '../tokenize';
+import {tokenize} from '../tokenize';
 import type {PhraseGroup, PhraseList} from './phraseList';
 
-/** A phrase at token indexes `start` to `end`, exclusive. */
-export interface PhraseMatch {
-  group: PhraseGroup;
-  start: number;
-  end: number;
-}
-
-/** A state of the automaton that matches all patterns; the root is the index itself. */
+/** A node of a trie of pattern tokens; the root is the index itself. */
 export interface PhraseIndex {
-  transitions: Map<string, PhraseIndex[]>;
-  /** The states that follow a `*` slot. */
-  gapTargets: PhraseIndex[];
-  /** The group of the pattern that is complete in this state. */
-  group: PhraseGroup | null;
+  remainders: Remainder[];
+  /** Null until a message first reaches the node, so that a cold start builds little of the trie. */
+  edges: Edges | null;
 }
 
-interface Search {
+interface Pattern {
+  group: PhraseGroup;
+  /** The index of the pattern in the concatenated phrase lists. */
+  patternIndex: number;
+}
+
+/** The part of a pattern that is still to match at a node. */
+interface Remainder {
+  pattern: Pattern;
+  /** The remaining tokens of an alternative of several words. They precede `slots`. */
   tokens: string[];
-  matches: PhraseMatch[];
+  slots: string[];
+}
+
+interface Edges {
+  completePatterns: Pattern[];
+  childByToken: Map<string, PhraseIndex>;
+  /** The node that follows a `#` slot. */
+  numberChild: PhraseIndex | null;
+  /** The node that follows a `*` slot. */
+  gapChild: PhraseIndex | null;
 }
 
 const NUMBER_WILDCARD = '#';
 const GAP_WILDCARD = '*';
-const MAX_GAP_WORD_COUNT = 6;
-/** In scripts written without spaces, a token is one character. */
-const MAX_GAP_CHARACTER_COUNT = 16;
+const OPTIONAL_SUFFIX = '?';
 
-/** Indexes patterns by token, so that a word that starts no phrase costs one lookup. */
+/** Returns the tokens of each alternative of `slot`. */
+const parseAlternatives = memoize(slot =>
+  foldText(slot.endsWith(OPTIONAL_SUFFIX) ? slot.slice(0, -1) : slot)
+    .split('|')
+    .map(tokenize),
+);
+
+/** Indexes patterns by token, so that matching costs one lookup per word of a phrase. */
 export function buildPhraseIndex(phraseLists: PhraseList[]): PhraseIndex {
-  const root = createState();
+  const root = createNode();
   for (const phraseList of phraseLists) {
     for (const group of Object.keys(phraseList) as PhraseGroup[]) {
-      for (const pattern of phraseList[group] ?? []) {
-        for (const state of pattern.split(' ').reduce(addSlot, [root])) {
-          state.group = group;
-        }
+      for (const source of phraseList[group] ?? []) {
+        root.remainders.push({
+          pattern: {group, patternIndex: root.remainders.length},
+          tokens: [],
+          slots: source.split(' '),
+        });
       }
     }
   }
   return root;
 }
 
-/** Returns every phrase in `tokens`, ordered by start index, then longest first. */
-export function matchPhrases(
-  index: PhraseIndex,
-  tokens: string[],
-): PhraseMatch[] {
-  const search: Search = {tokens, matches: []};
-  for (let start = 0; start < tokens.length; start++) {
-    const token = tokens[start] ?? '';
-    // Words sort after digits, so most tokens skip the call to `isNumber`.
-    if (index.transitions.has(token) || (token < 'a' && isNumber(token))) {
-      collectMatches(search, index, start, start);
+/** Builds and stores the edges of `node`. */
+export function expandNode(node: PhraseIndex): Edges {
+  const edges: Edges = {
+    completePatterns: [],
+    childByToken: new Map(),
+    numberChild: null,
+    gapChild: null,
+  };
+  node.remainders.forEach(remainder => addEdges(edges, remainder));
+  edges.numberChild = edges.childByToken.get(NUMBER_WILDCARD) ?? null;
+  node.edges = edges;
+  return edges;
+}
+
+function createNode(): PhraseIndex {
+  return {remainders: [], edges: null};
+}
+
+function addEdges(edges: Edges, remainder: Remainder): void {
+  const {pattern, tokens} = remainder;
+  const slot = remainder.slots[0];
+  const slots = remainder.slots.slice(1);
+  if (tokens.length > 0) {
+    addTokenEdge(edges, remainder);
+  } else if (slot === undefined) {
+    edges.completePatterns.push(pattern);
+  } else if (slot === GAP_WILDCARD) {
+    edges.gapChild ??= createNode();
+    edges.gapChild.remainders.push({pattern, tokens, slots});
+  } else {
+    for (const alternative of parseAlternatives(slot)) {
+      addTokenEdge(edges, {pattern, tokens: alternative, slots});
+    }
+    if (slot.endsWith(OPTIONAL_SUFFIX)) {
+      addEdges(edges, {pattern, tokens, slots});
     }
   }
-  return search.matches.sort(comparePhrases);
 }
 
-function comparePhrases(a: PhraseMatch, b: PhraseMatch): number {
-  return a.start - b.start || b.end - a.end;
-}
-
-function collectMatches(
-  search: Search,
-  state: PhraseIndex,
-  start: number,
-  end: number,
+/** Adds what follows the first of `tokens` to the child of that token. */
+function addTokenEdge(
+  {childByToken}: Edges,
+  {pattern, tokens, slots}: Remainder,
 ): void {
-  const {tokens, matches} = search;
-  if (state.group) {
-    matches.push({group: state.group, start, end});
+  const token = tokens[0];
+  if (token !== undefined) {
+    const child = childByToken.get(token) ?? createNode();
+    child.remainders.push({pattern, tokens: tokens.slice(1), slots});
+    childByToken.set(token, child);
   }
-  const token = tokens[end];
-  if (token === undefined) {
-    return;
-  }
-  state.transitions
-    .get(token)
-    ?.forEach(next => collectMatches(search, next, start, end + 1));
-  if (token < 'a' && isNumber(token)) {
-    state.transitions
-      .get(NUMBER_WILDCARD)
-      ?.forEach(next => collectMatches(search, next, start, end + 1));
-  }
-  if (state.gapTargets.length > 0) {
-    const lastIndex =
-      end +
-      (isUnspacedCharacter(token)
-        ? MAX_GAP_CHARACTER_COUNT
-        : MAX_GAP_WORD_COUNT);
-    for (
-      let next = end;
-      next <= lastIndex && !isSentenceEnd(tokens[next] ?? '.');
-      next++
-    ) {
-      state.gapTargets.forEach(target =>
-        collectMatches(search, target, start, next),
-      );
-    }
-  }
-}
-
-function createState(): PhraseIndex {
-  return {transitions: new Map(), gapTargets: [], group: null};
-}
-
-/** Adds `slot` after each of `sources`, and returns the states in which it can end. */
-function addSlot(sources: PhraseIndex[], slot: string): PhraseIndex[] {
-  const endState = createState();
-  if (slot === GAP_WILDCARD) {
-    sources.forEach(source => source.gapTargets.push(endState));
-    return [endState];
-  }
-  const isOptional = slot.endsWith('?');
-  const alternatives = foldText(isOptional ? slot.slice(0, -1) : slot).split(
-    '|',
-  );
-  for (const tokens of alternatives.map(tokenize)) {
-    let states = sources;
-    tokens.forEach((token, tokenIndex) => {
-      const target =
-        tokenIndex === tokens.length - 1 ? endState : createState();
-      for (const {transitions} of states) {
-        transitions.set(token, [...(transitions.get(token) ?? []), target]);
-      }
-      states = [target];
-    });
-  }
-  return isOptional ? [...sources, endState] : [endState];
 }

@@ -39,7 +39,7 @@ export type PhraseGroup =
 /**
  * The phrase patterns of one language. A pattern is a space-separated sequence of slots:
  * `a|b` matches either alternative, a trailing `?` makes the slot optional, `#` matches any
- * number, `*` skips a few words within a sentence, and a hyphen joins several words into one
+ * number, `*` between two slots skips a few words of a sentence, and a hyphen joins several words into one
  * alternative. Case and accents are ignored.
  */
 export type PhraseList = Partial<Record<PhraseGroup, readonly string[]>>;

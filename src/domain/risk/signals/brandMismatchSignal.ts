@@ -2,7 +2,7 @@ import {AMBIGUOUS_BRAND_NAMES} from '../brands/brandDirectory';
 import type {HostClass} from '../hosts/classifyHost';
 import {isEverydayMessage} from '../isEverydayMessage';
 import type {MessageAnalysis} from '../messageAnalysis';
-import type {PhraseMatch} from '../phrases/phraseIndex';
+import type {PhraseMatch} from '../phrases/matchPhrases';
 import {createPhraseFinding} from './findings';
 import type {Finding} from './riskSignal';
 

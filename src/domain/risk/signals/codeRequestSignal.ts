@@ -2,7 +2,7 @@ import {isStranger} from '../getSenderRole';
 import {isInstruction} from '../isInstruction';
 import type {MessageAnalysis} from '../messageAnalysis';
 import {findPhrase} from '../phrases/findPhrases';
-import type {PhraseMatch} from '../phrases/phraseIndex';
+import type {PhraseMatch} from '../phrases/matchPhrases';
 import {createPhraseFinding} from './findings';
 import type {Finding, SignalContext} from './riskSignal';
 

@@ -1,6 +1,6 @@
 import {isInstruction} from '../isInstruction';
 import type {MessageAnalysis} from '../messageAnalysis';
-import type {PhraseMatch} from '../phrases/phraseIndex';
+import type {PhraseMatch} from '../phrases/matchPhrases';
 import {createPhraseFinding, getScoredPoints} from './findings';
 import type {Finding, SignalContext} from './riskSignal';
 

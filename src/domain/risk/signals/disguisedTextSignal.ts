@@ -71,11 +71,8 @@ const FILTERED_WORDS = [
   'withdrawal',
 ];
 
-const WORD_BY_SKELETON = new Map(
-  [...FILTERED_WORDS, ...Object.keys(BRANDS)]
-    .filter(word => word.length >= MIN_WORD_LENGTH)
-    .map(word => [getSkeleton(word), word.toLowerCase()]),
-);
+// Built on first use: few messages have a `DISGUISE_MARKER`.
+let wordBySkeleton: Map<string, string> | undefined;
 
 const FOREIGN_CHARACTER = String.raw`\u00ad\u0370-\u052f\u200b-\u200d\u2060\ufeff`;
 /** A letter beside a digit, symbol or foreign character, or I and l swapped. */
@@ -107,6 +104,14 @@ function isDisguisedWord(word: string): boolean {
   if (!DISGUISE_MARKER.test(word)) {
     return false;
   }
-  const plainWord = WORD_BY_SKELETON.get(getSkeleton(word));
+  wordBySkeleton ??= new Map(
+    [...FILTERED_WORDS, ...Object.keys(BRANDS)]
+      .filter(({length}) => length >= MIN_WORD_LENGTH)
+      .map(filteredWord => [
+        getSkeleton(filteredWord),
+        filteredWord.toLowerCase(),
+      ]),
+  );
+  const plainWord = wordBySkeleton.get(getSkeleton(word));
   return plainWord !== undefined && plainWord !== word.toLowerCase();
 }

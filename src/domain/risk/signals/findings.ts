@@ -1,6 +1,5 @@
-import type {Link} from '../../links/link';
-import type {MessageAnalysis} from '../messageAnalysis';
-import type {PhraseMatch} from '../phrases/phraseIndex';
+import type {ClassifiedLink, MessageAnalysis} from '../messageAnalysis';
+import type {PhraseMatch} from '../phrases/matchPhrases';
 import {quotePhrase} from '../quotePhrase';
 import type {ReasonCode} from '../reasonCodes';
 import type {Finding, SignalContext} from './riskSignal';
@@ -8,7 +7,7 @@ import type {Finding, SignalContext} from './riskSignal';
 export type Score = Pick<Finding, 'reason' | 'points'>;
 
 export function createLinkFinding(
-  {text}: Link,
+  {text}: ClassifiedLink,
   {reason, points}: Score,
 ): Finding {
   return {reason, points, evidence: text, riskyLink: text};

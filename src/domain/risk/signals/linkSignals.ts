@@ -4,6 +4,7 @@ import {isCampaignLink} from '../hosts/isCampaignLink';
 import {isEverydayMessage} from '../isEverydayMessage';
 import type {ClassifiedLink, MessageAnalysis} from '../messageAnalysis';
 import {findPhrase} from '../phrases/findPhrases';
+import type {ReasonCode} from '../reasonCodes';
 import {
   createLinkFinding,
   createPhraseFinding,
@@ -24,7 +25,13 @@ const HIGH_ABUSE_SCORE: Score = {reason: 'risky_domain', points: 30};
 const THROWAWAY_SCORE: Score = {reason: 'risky_domain', points: 15};
 const CHAT_SCORE: Score = {reason: 'chat_link', points: 20};
 
-const APK_PATH = /[^/]\/[^?#]*\.x?apk(?:$|[?#])/i;
+const PRETEXT_OR_BRAND_REASONS: ReasonCode[] = [
+  ...PRETEXT_REASONS,
+  'brand_mismatch',
+];
+
+/** The extension is matched before the path, which keeps the search linear. */
+const APK_PATH = /\.x?apk(?=$|[?#])(?<=[^/]\/[^?#]*)/i;
 
 /** A link that does not name its destination: a shortened link or a raw IP address. */
 export function detectHiddenDestination({
@@ -83,7 +90,7 @@ export function detectThrowawayLink(
   if (analysis.unverifiedLinks.length === 0) {
     return [];
   }
-  const hasPretext = hasReason(context, [...PRETEXT_REASONS, 'brand_mismatch']);
+  const hasPretext = hasReason(context, PRETEXT_OR_BRAND_REASONS);
   const hasOffer = hasReason(context, OFFER_REASONS);
   const isBulkMessage =
     !context.isOtp &&
@@ -104,8 +111,12 @@ function scoreLinks(
   links: ClassifiedLink[],
   getScore: (link: ClassifiedLink) => Score | undefined,
 ): Finding[] {
-  return links.flatMap(link => {
+  const findings: Finding[] = [];
+  links.forEach(link => {
     const score = getScore(link);
-    return score ? [createLinkFinding(link, score)] : [];
+    if (score) {
+      findings.push(createLinkFinding(link, score));
+    }
   });
+  return findings;
 }

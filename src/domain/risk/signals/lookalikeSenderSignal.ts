@@ -1,5 +1,6 @@
 import {getAddressKind} from '../../address/getAddressKind';
 import {normalizeSenderId} from '../../address/normalizeSenderId';
+import {memoize} from '../../memoize';
 import {BANK_NAMES} from '../brands/bankNames';
 import {getSkeleton} from '../getSkeleton';
 import type {MessageAnalysis} from '../messageAnalysis';
@@ -11,29 +12,22 @@ const MIN_NAME_LENGTH = 3;
 const MIN_EMBEDDED_NAME_LENGTH = 4;
 const MAX_SENDER_ID_LENGTH = 24;
 
-const NAME_BY_SKELETON = new Map(
-  BANK_NAMES.flatMap(name => BANK_SUFFIXES.map(suffix => name + suffix)).map(
-    name => [getSkeleton(name), name],
-  ),
-);
-const SKELETON_PREFIXES = new Set(
-  [...NAME_BY_SKELETON.keys()].map(skeleton =>
-    skeleton.slice(0, MIN_NAME_LENGTH),
-  ),
-);
+// Built on first use: codes, and messages from numbers, do not need it.
+let nameBySkeleton: Map<string, string> | undefined;
 
 /** A digit, symbol or non-ASCII letter, or a lower-case L after capitals. */
 const DISGUISED_CHARACTER = /[^A-Za-z ._-]|[A-Z]{2}l/;
+
+const isLookalikeSender = memoize(
+  sender => getAddressKind(sender) === 'senderId' && imitatesBank(sender),
+);
 
 /** An alphanumeric sender that spells a bank's name with lookalike characters. */
 export function detectLookalikeSender(
   {sender}: MessageAnalysis,
   {isOtp}: SignalContext,
 ): Finding[] {
-  return !isOtp &&
-    sender &&
-    getAddressKind(sender) === 'senderId' &&
-    imitatesBank(sender)
+  return !isOtp && sender && isLookalikeSender(sender)
     ? [{reason: 'lookalike_sender', points: POINTS, evidence: sender}]
     : [];
 }
@@ -53,16 +47,16 @@ function imitatesBank(sender: string): boolean {
 
 /** A three-letter name counts only at the start, because it occurs by chance inside others. */
 function findBankNames(skeleton: string): string[] {
+  nameBySkeleton ??= new Map(
+    BANK_NAMES.flatMap(name => BANK_SUFFIXES.map(suffix => name + suffix)).map(
+      name => [getSkeleton(name), name],
+    ),
+  );
   const names: string[] = [];
   for (let start = 0; start + MIN_NAME_LENGTH <= skeleton.length; start++) {
-    if (
-      !SKELETON_PREFIXES.has(skeleton.slice(start, start + MIN_NAME_LENGTH))
-    ) {
-      continue;
-    }
     const minLength = start === 0 ? MIN_NAME_LENGTH : MIN_EMBEDDED_NAME_LENGTH;
     for (let end = start + minLength; end <= skeleton.length; end++) {
-      const name = NAME_BY_SKELETON.get(skeleton.slice(start, end));
+      const name = nameBySkeleton.get(skeleton.slice(start, end));
       if (name) {
         names.push(name);
       }

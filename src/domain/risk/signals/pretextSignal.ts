@@ -3,7 +3,7 @@ import type {HostClass} from '../hosts/classifyHost';
 import {isEverydayMessage} from '../isEverydayMessage';
 import type {MessageAnalysis} from '../messageAnalysis';
 import {findPhrase} from '../phrases/findPhrases';
-import type {PhraseMatch} from '../phrases/phraseIndex';
+import type {PhraseMatch} from '../phrases/matchPhrases';
 import type {PhraseGroup} from '../phrases/phraseList';
 import type {ReasonCode} from '../reasonCodes';
 import {createPhraseFinding, getScoredPoints, hasReason} from './findings';
@@ -43,7 +43,7 @@ export function detectPretext(
   analysis: MessageAnalysis,
   context: SignalContext,
 ): Finding[] {
-  if (analysis.senderRole === 'contact' || analysis.phrases.length === 0) {
+  if (analysis.senderRole === 'contact') {
     return [];
   }
   const pretexts = scorePhrases(analysis, context, PRETEXTS, group =>
@@ -141,9 +141,13 @@ function scorePhrases(
   reasons: ReasonTable,
   getPoints: (group: PhraseGroup) => number,
 ): Finding[] {
+  const phrases = analysis.phrases.filter(({group}) => reasons[group]);
+  if (phrases.length === 0) {
+    return [];
+  }
   const findings = new Map<ReasonCode, Finding>();
   const pointsByGroup = new Map<PhraseGroup, number>();
-  for (const phrase of analysis.phrases) {
+  for (const phrase of phrases) {
     const reason = reasons[phrase.group];
     if (reason) {
       const groupPoints =

@@ -1,5 +1,5 @@
 import type {MessageAnalysis} from '../messageAnalysis';
-import type {PhraseMatch} from '../phrases/phraseIndex';
+import type {PhraseMatch} from '../phrases/matchPhrases';
 import type {ReasonCode} from '../reasonCodes';
 
 export interface Finding {

@@ -1,4 +1,4 @@
-import type {MessageAnalysis} from '../messageAnalysis';
+import type {ClassifiedLink, MessageAnalysis} from '../messageAnalysis';
 import {detectBrandMismatch} from './brandMismatchSignal';
 import {detectCodeRequest} from './codeRequestSignal';
 import {detectDetailsRequest} from './detailsRequestSignal';
@@ -44,18 +44,33 @@ const RISK_SIGNALS: readonly RiskSignal[] = [
   detectStrangerLink,
 ];
 
+/** The signals that trigger only on a web link that is not official. */
+const LINK_SIGNALS = new Set([
+  detectHiddenDestination,
+  detectDeceptiveHost,
+  detectAppDownload,
+  detectDisguisedLink,
+  detectBrandMismatch,
+  detectThrowawayLink,
+  detectStrangerLink,
+]);
+
+const TEXT_SIGNALS = RISK_SIGNALS.filter(signal => !LINK_SIGNALS.has(signal));
+
 /** The only signals that need neither a phrase nor a link. */
-const SPELLING_SIGNALS: readonly RiskSignal[] = [
-  detectLookalikeSender,
-  detectDisguisedText,
-];
+const SPELLING_SIGNALS = [detectLookalikeSender, detectDisguisedText];
 
 /** Returns the signals that can trigger on `analysis`. For most messages these are few. */
 export function selectSignals({
   phrases,
   webLinks,
 }: MessageAnalysis): readonly RiskSignal[] {
-  return phrases.length > 0 || webLinks.length > 0
-    ? RISK_SIGNALS
-    : SPELLING_SIGNALS;
+  if (webLinks.some(isUnofficial)) {
+    return RISK_SIGNALS;
+  }
+  return phrases.length > 0 ? TEXT_SIGNALS : SPELLING_SIGNALS;
+}
+
+function isUnofficial({hostClass}: ClassifiedLink): boolean {
+  return hostClass !== 'official';
 }

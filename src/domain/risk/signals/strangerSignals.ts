@@ -78,11 +78,9 @@ export function detectCallback(
   if (
     evidence === null ||
     senderRole === 'contact' ||
-    senderRole === 'registered'
+    senderRole === 'registered' ||
+    isEverydayMessage(analysis)
   ) {
-    return [];
-  }
-  if (isEverydayMessage(analysis)) {
     return [];
   }
   if (context.isOtp) {

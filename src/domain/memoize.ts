@@ -1,0 +1,31 @@
+const MAX_ENTRY_COUNT = 2000;
+
+const caches: Map<string, unknown>[] = [];
+
+/**
+ * Caches the results of the pure function `compute`, and empties the cache when it is full.
+ * Call it at module level, for keys that repeat across messages, such as senders and hosts,
+ * never for message text.
+ */
+export function memoize<Result extends object | string | boolean | null>(
+  compute: (key: string) => Result,
+): (key: string) => Result {
+  const cache = new Map<string, Result>();
+  caches.push(cache);
+  return key => {
+    let result = cache.get(key);
+    if (result === undefined) {
+      if (cache.size >= MAX_ENTRY_COUNT) {
+        cache.clear();
+      }
+      result = compute(key);
+      cache.set(key, result);
+    }
+    return result;
+  };
+}
+
+/** Empties every cache, so that no sender or host stays in memory after a data wipe. */
+export function clearMemoizedResults(): void {
+  caches.forEach(cache => cache.clear());
+}
