@@ -9,7 +9,7 @@ import type {
 import {extractOtpCode} from '../../src/domain/otp/extractOtpCode';
 import {analyzeMessage} from '../../src/domain/risk/analyzeMessage';
 import {isStranger} from '../../src/domain/risk/getSenderRole';
-import {fitLogisticRegression} from './fitLogisticRegression';
+import {fitLogisticRegression, type Example} from './fitLogisticRegression';
 import {getUploadedText} from './getUploadedText';
 import {
   getMessageClass,
@@ -21,24 +21,29 @@ import {
 interface TrainingMessage {
   features: string[];
   messageClass: MessageClass;
-  /** A friend's link, or any genuine message from a phone number or e-mail address. */
-  isHonestStranger: boolean;
+  /** Sent from a phone number or e-mail address, or a friend's link. */
+  isFromStranger: boolean;
 }
 
+type Target = Pick<Example, 'isPositive' | 'importance'>;
+
 /** Genuine service messages are scarce in public data, and are the ones that scams imitate. */
-const GENERAL_IMPORTANCE: Record<MessageClass, number> = {
-  scam: 1,
-  promo: 0.7,
-  service: 4,
-  personal: 1,
+const GENERAL_TARGETS: Record<MessageClass, Target> = {
+  scam: {isPositive: true, importance: 1},
+  promo: {isPositive: false, importance: 0.7},
+  service: {isPositive: false, importance: 4},
+  personal: {isPositive: false, importance: 1},
 };
-const STRANGER_IMPORTANCE: Record<MessageClass, number> = {
-  scam: 1,
-  promo: 0,
-  service: 0.5,
-  personal: 1,
+
+/** What other senders' wording means from a stranger: a company's advertising is then a weak sign of a scam. */
+const STRANGER_TARGETS: Record<MessageClass, Target> = {
+  scam: {isPositive: true, importance: 1},
+  promo: {isPositive: true, importance: 0.3},
+  service: {isPositive: false, importance: 0.2},
+  personal: {isPositive: false, importance: 1},
 };
-const HONEST_STRANGER_IMPORTANCE = 6;
+const STRANGER_SCAM_TARGET: Target = {isPositive: true, importance: 2};
+const HONEST_STRANGER_TARGET: Target = {isPositive: false, importance: 8};
 
 /** A rarer feature is noise, or a name from a single message. */
 const MIN_MESSAGE_COUNT = 3;
@@ -51,14 +56,22 @@ export function trainWordingModels(rows: ScamRow[]): WordingModels {
   return {
     general: trainModel(
       messages,
-      message => GENERAL_IMPORTANCE[message.messageClass],
+      message => GENERAL_TARGETS[message.messageClass],
     ),
-    stranger: trainModel(messages, message =>
-      message.isHonestStranger
-        ? HONEST_STRANGER_IMPORTANCE
-        : STRANGER_IMPORTANCE[message.messageClass],
-    ),
+    stranger: trainModel(messages, getStrangerTarget),
   };
+}
+
+function getStrangerTarget({
+  messageClass,
+  isFromStranger,
+}: TrainingMessage): Target {
+  if (!isFromStranger) {
+    return STRANGER_TARGETS[messageClass];
+  }
+  return messageClass === 'scam'
+    ? STRANGER_SCAM_TARGET
+    : HONEST_STRANGER_TARGET;
 }
 
 function toTrainingMessage(row: ScamRow): TrainingMessage {
@@ -71,8 +84,7 @@ function toTrainingMessage(row: ScamRow): TrainingMessage {
   return {
     features: extractFeatures(tokens),
     messageClass,
-    isHonestStranger:
-      isPersonalLink || (messageClass !== 'scam' && isStranger(senderRole)),
+    isFromStranger: isPersonalLink || isStranger(senderRole),
   };
 }
 
@@ -86,10 +98,9 @@ function removeDuplicates(messages: TrainingMessage[]): TrainingMessage[] {
 }
 
 function trainModel(
-  allMessages: TrainingMessage[],
-  getImportance: (message: TrainingMessage) => number,
+  messages: TrainingMessage[],
+  getTarget: (message: TrainingMessage) => Target,
 ): WordingModel {
-  const messages = allMessages.filter(message => getImportance(message) > 0);
   const vocabulary = buildVocabulary(messages);
   const indexByFeature = new Map(
     vocabulary.map((feature, index) => [feature, index]),
@@ -99,8 +110,7 @@ function trainModel(
       feature => indexByFeature.get(feature) ?? [],
     ),
     featureValue: getFeatureValue(message.features.length),
-    isPositive: message.messageClass === 'scam',
-    importance: getImportance(message),
+    ...getTarget(message),
   }));
   const weights = fitLogisticRegression(examples, vocabulary.length);
   return new Map(

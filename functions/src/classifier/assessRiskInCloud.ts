@@ -3,9 +3,11 @@ import {
   assessRisk,
   type RiskAssessment,
 } from '../../../src/domain/risk/assessRisk';
+import {isStranger} from '../../../src/domain/risk/getSenderRole';
 import type {MessageAnalysis} from '../../../src/domain/risk/messageAnalysis';
 import {quotePhrase} from '../../../src/domain/risk/quotePhrase';
 import type {ReasonCode} from '../../../src/domain/risk/reasonCodes';
+import {PRETEXT_REASONS} from '../../../src/domain/risk/signals/pretexts';
 import {
   MAX_RISK_SCORE,
   REVIEW_THRESHOLD,
@@ -21,14 +23,16 @@ import {
 
 const POINTS_PER_LOG_ODDS = 15;
 
-/** A scammer can copy genuine wording, so wording never clears a warning that has one of these. */
-const CONCLUSIVE_REASONS: readonly ReasonCode[] = [
-  'ip_link',
-  'lookalike_link',
-  'app_download',
-  'lookalike_sender',
-  'code_request',
-  'new_number_pretext',
+/** Honest messages trigger these too. Any other reason stands, because scams copy genuine wording. */
+const CLEARABLE_REASONS: readonly ReasonCode[] = [
+  'shortened_link',
+  'urgency',
+  'payment_request',
+];
+/** These are also clearable when the sender may be a business, which has bills and parcels to report. */
+const BUSINESS_REASONS: readonly ReasonCode[] = [
+  'brand_mismatch',
+  ...PRETEXT_REASONS,
 ];
 
 /** Combines the local signals with the wording model and the context of the message. */
@@ -43,7 +47,7 @@ export function assessRiskInCloud(
   const wordingPoints = getWordingPoints(model, analysis);
   const points = signals.riskScore + wordingPoints + getContextPoints(analysis);
   const riskScore = Math.min(
-    Math.max(Math.round(points), getMinimumScore(signals)),
+    Math.max(Math.round(points), getMinimumScore(signals, analysis)),
     MAX_RISK_SCORE,
   );
   const assessment = {...signals, riskScore};
@@ -75,10 +79,14 @@ function getWordingPoints(
   return isContactTalk ? Math.min(points, 0) : points;
 }
 
-function getMinimumScore({reasons, riskScore}: RiskAssessment): number {
-  return reasons.some(reason => CONCLUSIVE_REASONS.includes(reason))
-    ? riskScore
-    : 0;
+function getMinimumScore(
+  {reasons, riskScore}: RiskAssessment,
+  {senderRole}: MessageAnalysis,
+): number {
+  const isClearable = (reason: ReasonCode) =>
+    CLEARABLE_REASONS.includes(reason) ||
+    (!isStranger(senderRole) && BUSINESS_REASONS.includes(reason));
+  return reasons.every(isClearable) ? 0 : riskScore;
 }
 
 function addScamWording(

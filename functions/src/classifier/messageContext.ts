@@ -14,51 +14,55 @@ type Destination =
   | 'none';
 
 /**
- * Chosen by cross-validation. Every value is under the review threshold, so context alone never
- * warns. The `redirect` values offset the 30 points that the signals give to a shortened link.
+ * Every value is under the review threshold, so context alone never warns. The `redirect` values
+ * offset the 30 points that the signals give to a shortened link.
  */
-const POINTS: Record<Destination, Record<SenderRole, number>> = {
-  unknownSite: {
-    email: 25,
-    phone: 15,
-    unverified: 15,
-    registered: 0,
-    contact: -25,
+const POINTS: Record<SenderRole, Record<Destination, number>> = {
+  email: {
+    unknownSite: 25,
+    redirect: 15,
+    namedSite: 15,
+    callback: 15,
+    officialSite: -10,
+    none: 0,
   },
-  redirect: {
-    email: 15,
-    phone: 5,
-    unverified: -15,
-    registered: -20,
-    contact: -35,
+  phone: {
+    unknownSite: 10,
+    redirect: 0,
+    namedSite: 5,
+    callback: 0,
+    officialSite: -25,
+    none: -10,
   },
-  namedSite: {
-    email: 15,
-    phone: 5,
-    unverified: -15,
-    registered: -25,
-    contact: -35,
+  unverified: {
+    unknownSite: 0,
+    redirect: -20,
+    namedSite: -15,
+    callback: -5,
+    officialSite: -35,
+    none: -25,
   },
-  callback: {
-    email: 15,
-    phone: 0,
-    unverified: -10,
-    registered: -30,
-    contact: -35,
+  registered: {
+    unknownSite: -5,
+    redirect: -25,
+    namedSite: -25,
+    callback: -25,
+    officialSite: -40,
+    none: -35,
   },
-  officialSite: {
-    email: -10,
-    phone: -25,
-    unverified: -35,
-    registered: -40,
-    contact: -40,
+  contact: {
+    unknownSite: -25,
+    redirect: -35,
+    namedSite: -35,
+    callback: -35,
+    officialSite: -40,
+    none: -35,
   },
-  none: {email: 0, phone: -15, unverified: -25, registered: -35, contact: -35},
 };
 
 /** Returns the points for who sends the message and where it sends its reader. */
 export function getContextPoints(analysis: MessageAnalysis): number {
-  return POINTS[getDestination(analysis)][analysis.senderRole];
+  return POINTS[analysis.senderRole][getDestination(analysis)];
 }
 
 /** Whether a stranger directs the reader to a site or number that is not known to be official. */

@@ -132,8 +132,8 @@ export const verdict = {
       detail: 'Its wording is close to scams that people have reported',
     },
     service_wording: {
-      title: 'Reads like a genuine notice',
-      detail: 'Its wording is close to real messages from companies',
+      title: 'Reads like a genuine message',
+      detail: 'Its wording is close to everyday texts and real notices',
     },
   },
 } as const;

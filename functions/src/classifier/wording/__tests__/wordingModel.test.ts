@@ -1,0 +1,30 @@
+import {findStrongestPhrase, scoreWording} from '../wordingModel';
+
+const MODEL = new Map([
+  ['w:claim', 2],
+  ['w:prize', 3],
+  ['w:hello', -1],
+]);
+
+it('scores unknown wording as 0', () => {
+  expect(scoreWording(MODEL, ['guten', 'morgen'])).toBe(0);
+});
+
+it('ignores numbers, punctuation and masks', () => {
+  expect(scoreWording(MODEL, ['claim', '0000', '!', 'aaaa', 'prize'])).toBe(
+    scoreWording(MODEL, ['claim', 'prize']),
+  );
+});
+
+it('finds the run of words with the highest weight', () => {
+  expect(
+    findStrongestPhrase(MODEL, ['hello', 'claim', 'your', 'prize', 'hello']),
+  ).toEqual({start: 1, end: 4});
+});
+
+it('does not extend a phrase across punctuation', () => {
+  expect(findStrongestPhrase(MODEL, ['claim', '.', 'prize'])).toEqual({
+    start: 2,
+    end: 3,
+  });
+});
