@@ -30,11 +30,8 @@ const CONNECTION_PRAGMAS = [
   // Deleted text is overwritten, and no text reaches a temporary file.
   'PRAGMA secure_delete = ON',
   'PRAGMA temp_store = MEMORY',
-  // Import batches change mostly the same index pages. These are cached (16 MB) and copied
-  // from the WAL once per 8,000 pages, after which the WAL shrinks to 4 MB.
+  // 16 MB holds the index pages that successive import batches change.
   'PRAGMA cache_size = -16000',
-  'PRAGMA wal_autocheckpoint = 8000',
-  'PRAGMA journal_size_limit = 4000000',
 ];
 
 async function openConnection(driver: SqlDriver): Promise<SqlConnection> {
