@@ -7,6 +7,7 @@ import {QueryProvider} from './features/common/QueryProvider';
 import {ServicesContext} from './features/common/ServicesContext';
 import {ErrorBoundary} from './features/startup/ErrorBoundary';
 import {StartupGate} from './features/startup/StartupGate';
+import {StorageFaultModal} from './features/startup/StorageFaultModal';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/createServices';
 import {ToastHost} from './shared/components/ToastHost';
@@ -24,18 +25,19 @@ export function App({services}: {services: Services}) {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider preference={themePreference}>
             <ServicesContext value={services}>
-              <QueryProvider>
-                <ThemedStatusBar />
-                <StartupGate>
+              <ThemedStatusBar />
+              <StartupGate>
+                <QueryProvider>
                   <ErrorBoundary
                     onError={error =>
                       void services.diagnostics.recordCrash(error, false)
                     }>
                     <RootNavigator />
                   </ErrorBoundary>
-                </StartupGate>
-                <ToastHost />
-              </QueryProvider>
+                </QueryProvider>
+                <StorageFaultModal />
+              </StartupGate>
+              <ToastHost />
             </ServicesContext>
           </ThemeProvider>
         </I18nextProvider>

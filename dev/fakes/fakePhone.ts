@@ -6,6 +6,7 @@ import {createContacts} from './contacts';
 import {createDeliveryJournal, type JournalSnapshot} from './deliveryJournal';
 import {createDevice} from './device';
 import {createEmitter} from './emitter';
+import {createFiles} from './files';
 import {createLauncher} from './launcher';
 import {createLinks} from './links';
 import {createLogger} from './logger';
@@ -33,6 +34,7 @@ export interface PhoneSnapshot {
   storageItems: Record<string, string>;
   clipboardText: string;
   isOnline: boolean;
+  isDiskFull: boolean;
 }
 
 export type FakePhone = ReturnType<typeof createFakePhone>;
@@ -57,7 +59,9 @@ export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
 
   const logger = createLogger(context);
   const links = createLinks(context);
-  const storage = createStorage(context, snapshot.storageItems);
+  const diskFull = createObservableFlag(context, snapshot.isDiskFull ?? false);
+  const files = createFiles(context, diskFull);
+  const storage = createStorage(context, diskFull, snapshot.storageItems);
   const network = createObservableFlag(context, snapshot.isOnline ?? true);
   const foreground = createObservableFlag(context, true);
   const clipboard = createClipboard(
@@ -116,6 +120,7 @@ export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
     sms,
     clock,
     storage: storage.adapter,
+    files: files.adapter,
     clipboard: clipboard.adapter,
     contacts: contacts.adapter,
     links: links.adapter,
@@ -136,6 +141,7 @@ export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
     clipboard,
     contacts,
     device,
+    files,
     journal,
     links,
     logger,
@@ -151,6 +157,9 @@ export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
     launchApp: launcher.launchApp,
     isForeground: foreground.get,
     setForeground: foreground.set,
+    isDiskFull: diskFull.get,
+    /** Makes writes to `storage` and `files` fail. The SQL driver is not part of the phone. */
+    setDiskFull: diskFull.set,
     isOnline: network.get,
     setOnline(isOnline: boolean): void {
       network.set(isOnline);
@@ -194,6 +203,7 @@ export function createFakePhone({clock, snapshot = {}}: FakePhoneOptions) {
       storageItems: storage.getItems(),
       clipboardText: clipboard.getText(),
       isOnline: network.get(),
+      isDiskFull: diskFull.get(),
     }),
   };
 }

@@ -17,9 +17,11 @@ test('10. Mistake report redaction: hidden while off, and masked when sent', asy
   await expect(app.getButton('Report mistake')).toBeHidden();
 
   await panel.relaunchApp();
-  await app.getButton('Settings').click();
+  await app.openPrivacy();
   await app.getControl('switch', 'Mistake reports').click();
-  await app.getButton('Back').click();
+  await expect(app.getControl('switch', 'Mistake reports')).toBeChecked();
+  await panel.pressButton('Back');
+  await panel.pressButton('Back');
   await app.openDetail(BODY);
   await app.getButton('Report mistake').click();
   await app.getControl('radio', 'Safe').click();

@@ -41,6 +41,12 @@ export class AppPage {
     await this.getButton('Mark safe').waitFor();
   }
 
+  /** Opens Data and privacy from the Inbox. */
+  async openPrivacy(): Promise<void> {
+    await this.getButton('Settings').click();
+    await this.getButton(/^Data and privacy/).click();
+  }
+
   /** Opens the paywall from the Inbox. */
   async openPaywall(): Promise<void> {
     await this.getButton('Settings').click();

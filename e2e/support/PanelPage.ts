@@ -20,6 +20,19 @@ export class PanelPage {
     await this.root.getByRole('switch', {name: 'Online'}).setChecked(isOnline);
   }
 
+  async setRoleHeld(isHeld: boolean): Promise<void> {
+    await this.root
+      .getByRole('switch', {name: 'Default SMS app'})
+      .setChecked(isHeld);
+  }
+
+  /** Returns the line that counts the rows of the system store. */
+  getSystemStoreCount(): Locator {
+    return this.root
+      .getByRole('region', {name: 'Phone storage'})
+      .getByText(/ messages$/);
+  }
+
   async setBackend(label: 'Works' | 'Returns errors'): Promise<void> {
     await this.root.getByLabel('The backend').selectOption({label});
   }

@@ -33,6 +33,21 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** The app's cache directory, to which every path is relative. */
+export interface FilesAdapter {
+  /** Succeeds when the directory exists already. */
+  createDirectory(path: string): Promise<void>;
+  /** Appends `text` as UTF-8, creating the file if needed. On a full disk the error names ENOSPC. */
+  appendText(path: string, text: string): Promise<void>;
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Removes the directory with its contents, and succeeds when it does not exist. */
+  deleteDirectory(path: string): Promise<void>;
+  /** Removes every entry, including those that libraries wrote. */
+  clearCache(): Promise<void>;
+  /** Opens the share sheet. The chosen app may read the file after this resolves. */
+  shareFile(path: string, mimeType: string): Promise<void>;
+}
+
 export interface ClipboardAdapter {
   /** Android returns an empty string while the app is in the background. */
   getString(): Promise<string>;
@@ -135,6 +150,7 @@ export interface Adapters {
   sms: Spec;
   sql: SqlDriver;
   storage: KeyValueStorage;
+  files: FilesAdapter;
   clipboard: ClipboardAdapter;
   contacts: ContactsAdapter;
   network: NetworkAdapter;

@@ -8,6 +8,8 @@ export const TASK_NAMES = {
   checkMessages: 'TextwardCheckMessages',
   verifyPurchase: 'TextwardVerifyPurchase',
   uploadReports: 'TextwardUploadReports',
+  deleteExpiredCodes: 'TextwardDeleteExpiredCodes',
+  deleteExports: 'TextwardDeleteExports',
 } as const;
 
 export type TaskName = (typeof TASK_NAMES)[keyof typeof TASK_NAMES];

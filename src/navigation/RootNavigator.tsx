@@ -11,6 +11,10 @@ import {ImportScreen} from '../features/onboarding/ImportScreen';
 import {OnboardingScreen} from '../features/onboarding/OnboardingScreen';
 import {OtpHubScreen} from '../features/otp-hub/OtpHubScreen';
 import {ReportScreen} from '../features/report/ReportScreen';
+import {AboutScreen} from '../features/settings/AboutScreen';
+import {DeleteDataScreen} from '../features/settings/DeleteDataScreen';
+import {NotificationSettingsScreen} from '../features/settings/NotificationSettingsScreen';
+import {PrivacyScreen} from '../features/settings/PrivacyScreen';
 import {SettingsScreen} from '../features/settings/SettingsScreen';
 import {PaywallScreen} from '../features/subscription/PaywallScreen';
 import {TrialOfferScreen} from '../features/subscription/TrialOfferScreen';
@@ -70,6 +74,13 @@ export function RootNavigator() {
             />
             <Stack.Screen name="OtpHub" component={OtpHubScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="NotificationSettings"
+              component={NotificationSettingsScreen}
+            />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen
               name="Paywall"

@@ -13,6 +13,10 @@ export type RootStackParamList = {
   Compose: {recipient?: string; body?: string} | undefined;
   OtpHub: undefined;
   Settings: undefined;
+  NotificationSettings: undefined;
+  Privacy: undefined;
+  DeleteData: undefined;
+  About: undefined;
   Paywall: undefined;
   TrialOffer: undefined;
   Report: {messageId: string};

@@ -20,11 +20,15 @@ import {createSearchService} from './messaging/createSearchService';
 import {createSendService} from './messaging/createSendService';
 import {createThreadService} from './messaging/createThreadService';
 import {createNotificationService} from './notifications/createNotificationService';
+import {createCodeCleanup} from './privacy/createCodeCleanup';
+import {createDataReset} from './privacy/createDataReset';
+import {createExportService} from './privacy/createExportService';
 import {createReportService} from './reports/createReportService';
 import type {ServiceContext} from './serviceContext';
 import {createSettingsService} from './settings/createSettingsService';
 import {createBackendSync} from './startup/createBackendSync';
 import {createStartupService} from './startup/createStartupService';
+import {createStorageMonitor} from './startup/createStorageMonitor';
 import {createIngestion} from './sync/createIngestion';
 import {createStoreWriter} from './sync/createStoreWriter';
 import {createSyncService} from './sync/createSyncService';
@@ -33,12 +37,16 @@ export type Services = ReturnType<typeof createServices>;
 
 /** Wires the use cases to `adapters`. Does no I/O, so it is cheap on a headless start. */
 export function createServices(adapters: Adapters) {
+  const storageMonitor = createStorageMonitor(adapters);
+  const {sql, storage} = storageMonitor.adapters;
   const context: ServiceContext = {
     ...adapters,
-    database: createDatabase(adapters.sql),
+    sql,
+    storage,
+    database: createDatabase(sql),
     work: createWorkScope(adapters.clock, adapters.logger),
     storeMutex: new Mutex(),
-    settings: createSettingsService(adapters.storage),
+    settings: createSettingsService(storage),
     device: createDeviceService(adapters.sms),
   };
   const {clock, database, device, lifecycle, logger, settings, sms, work} =
@@ -72,17 +80,30 @@ export function createServices(adapters: Adapters) {
     sending,
     storeWriter,
   });
-  const startup = createStartupService(
-    context,
+  const clipboard = createClipboardService(context);
+  const exports = createExportService(context);
+  const codeCleanup = createCodeCleanup(context, storeWriter);
+  const dataReset = createDataReset(context, {
+    clipboard,
+    diagnostics,
+    exports,
+    storeWriter,
     sync,
-    createBackendSync(context, {
+  });
+  const startup = createStartupService(context, {
+    backendSync: createBackendSync(context, {
       cloud,
       diagnostics,
       entitlements,
       purchases,
       reports,
     }),
-  );
+    codeCleanup,
+    dataReset,
+    exports,
+    storageMonitor,
+    sync,
+  });
 
   return {
     clock,
@@ -104,7 +125,11 @@ export function createServices(adapters: Adapters) {
     blocking: createBlockService(context, notifications),
     drafts: createDraftService(context),
     search: createSearchService(context),
-    clipboard: createClipboardService(context),
+    clipboard,
+    exports,
+    codeCleanup,
+    storageMonitor,
+    finishPendingWipe: dataReset.finishPendingWipe,
     backend: client,
     entitlements,
     purchases,

@@ -20,7 +20,7 @@ export function createHeadlessTasks(
   services: Services,
 ): Record<TaskName, HeadlessTask> {
   const {clipboard, deliveries, messages, settings, sync, threads} = services;
-  const {cloud, purchases, reports} = services;
+  const {cloud, codeCleanup, logger, purchases, reports} = services;
 
   async function copyCode(data: TaskData): Promise<void> {
     await settings.load();
@@ -46,7 +46,13 @@ export function createHeadlessTasks(
   }
 
   function createTask(name: TaskName, task: HeadlessTask): HeadlessTask {
-    return data => services.work.run(name, () => task(data));
+    return async data => {
+      // A wipe waits for everything in `work`, so the task waits for the wipe outside it.
+      await services
+        .finishPendingWipe()
+        .catch((error: unknown) => logger.logError('finishPendingWipe', error));
+      await services.work.run(name, () => task(data));
+    };
   }
 
   const tasks: Record<TaskName, HeadlessTask> = {
@@ -59,6 +65,8 @@ export function createHeadlessTasks(
     [TASK_NAMES.checkMessages]: cloud.checkQueuedMessages,
     [TASK_NAMES.verifyPurchase]: verifyPurchase,
     [TASK_NAMES.uploadReports]: reports.uploadReports,
+    [TASK_NAMES.deleteExpiredCodes]: codeCleanup.deleteExpiredCodes,
+    [TASK_NAMES.deleteExports]: services.exports.deleteExports,
   };
   for (const name of Object.values(TASK_NAMES)) {
     tasks[name] = createTask(name, tasks[name]);

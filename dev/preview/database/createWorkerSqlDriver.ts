@@ -5,8 +5,9 @@ import type {
 } from '../../../src/native/adapters';
 import type {DatabaseRequest, DatabaseResponse} from './protocol';
 
-/** Runs SQLite as WebAssembly in a worker, persisted in the origin private file system. */
-export function createWorkerSqlDriver(): SqlDriver {
+/** Runs SQLite as WebAssembly in a worker, persisted in the origin private file system. `query` uses the app's open connection. */
+export function createWorkerSqlDriver(): SqlDriver &
+  Pick<SqlConnection, 'query'> {
   const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), {
     type: 'module',
   });
@@ -42,6 +43,7 @@ export function createWorkerSqlDriver(): SqlDriver {
   };
 
   return {
+    query: connection.query,
     async open() {
       await sendRequest({operation: 'open'});
       return connection;

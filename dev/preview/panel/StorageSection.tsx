@@ -1,10 +1,14 @@
 import Database from 'lucide-react-native/icons/database';
 import {Button} from '../controls/Button';
 import {Section} from '../controls/Section';
+import {Switch} from '../controls/Switch';
+import {STORAGE_FAULTS, type StorageFaultName} from '../runtime/storageFaults';
 import {useSimulator} from '../SimulatorContext';
 
+const FAULT_NAMES = Object.keys(STORAGE_FAULTS) as StorageFaultName[];
+
 export function StorageSection() {
-  const {phone, loadInbox, resetPhone} = useSimulator();
+  const {phone, loadInbox, resetPhone, injectStorageFault} = useSimulator();
 
   return (
     <Section icon={Database} title="Phone storage">
@@ -15,6 +19,20 @@ export function StorageSection() {
         <Button label="Load 50" onClick={() => loadInbox('sample')} />
         <Button label="Load 100,000" onClick={() => loadInbox('large')} />
         <Button label="Reset phone" variant="danger" onClick={resetPhone} />
+      </div>
+      <Switch
+        label="Storage is full"
+        isOn={phone.isDiskFull()}
+        onChange={phone.setDiskFull}
+      />
+      <div className="row">
+        {FAULT_NAMES.map(name => (
+          <Button
+            key={name}
+            label={STORAGE_FAULTS[name].label}
+            onClick={() => void injectStorageFault(name)}
+          />
+        ))}
       </div>
     </Section>
   );

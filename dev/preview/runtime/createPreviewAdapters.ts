@@ -1,9 +1,17 @@
 import type {Adapters} from '../../../src/native/adapters';
 import type {FakePhone} from '../../fakes/fakePhone';
 
-/** The fake phone's adapters, connected to the browser's clipboard and console. */
+function downloadFile(fileName: string, contents: Blob): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(contents);
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** The fake phone's adapters, connected to the browser's clipboard, downloads and console. */
 export function createPreviewAdapters(
-  {adapters}: FakePhone,
+  {adapters, files}: FakePhone,
   externalAdapters: Pick<Adapters, 'sql' | 'backend' | 'billing'>,
 ): Adapters {
   return {
@@ -19,6 +27,15 @@ export function createPreviewAdapters(
           .catch((error: unknown) =>
             console.warn('The browser rejected the clipboard write', error),
           );
+      },
+    },
+    files: {
+      ...adapters.files,
+      async shareFile(path, mimeType) {
+        downloadFile(
+          path.slice(path.lastIndexOf('/') + 1),
+          new Blob([await files.readText(path)], {type: mimeType}),
+        );
       },
     },
     logger: {logError: (operation, error) => console.error(operation, error)},

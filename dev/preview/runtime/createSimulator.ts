@@ -7,6 +7,11 @@ import {createPersistentPhone} from './createPersistentPhone';
 import {createPreviewAdapters} from './createPreviewAdapters';
 import {createPreviewBackend} from './createPreviewBackend';
 import {hasSavedPhone} from './savedPhone';
+import {
+  failWritesWhileDiskFull,
+  STORAGE_FAULTS,
+  type StorageFaultName,
+} from './storageFaults';
 
 export type Simulator = Awaited<ReturnType<typeof createSimulator>>;
 
@@ -28,7 +33,7 @@ export async function createSimulator() {
   const billing = createFakeBilling(phone.adapters);
   const services = createServices(
     createPreviewAdapters(phone, {
-      sql,
+      sql: failWritesWhileDiskFull(sql, phone),
       backend: backend.adapter,
       billing: billing.adapter,
     }),
@@ -43,6 +48,11 @@ export async function createSimulator() {
     advanceClock,
     loadInbox,
     relaunchApp,
+    /** Damages the stored data, then relaunches the app so that it reads it again. */
+    injectStorageFault: async (name: StorageFaultName) => {
+      await STORAGE_FAULTS[name].inject({sql, storage: phone.adapters.storage});
+      relaunchApp();
+    },
     pressBack: () => {
       if (phone.isForeground() && !dispatchBackPress()) {
         phone.setForeground(false);

@@ -15,7 +15,12 @@ import {ProgressBar} from '../../shared/components/ProgressBar';
 import {useTheme} from '../../shared/theme/ThemeProvider';
 import {spacing} from '../../shared/theme/tokens';
 
-const SOURCE_ICONS = {local: Smartphone, cloud: Cloud, user: UserCheck};
+const SOURCE_ICONS = {
+  local: Smartphone,
+  cloud: Cloud,
+  user: UserCheck,
+  trusted: UserCheck,
+};
 
 interface VerdictCardProps {
   message: Message;
@@ -25,9 +30,12 @@ interface VerdictCardProps {
 export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
   const {t} = useTranslation();
   const {tones} = useTheme();
-  const {displayedCategory: category, categorySource} = message;
+  const {displayedCategory: category} = message;
   const isOverridden = message.userOverride !== null;
-  // The confidence describes the classifier's category, so an override hides it.
+  const isTrusted = !isOverridden && category !== message.category;
+  const source = isTrusted ? 'trusted' : message.categorySource;
+  // The confidence describes the classifier's category, so an override or trust hides it.
+  const hasConfidence = !isOverridden && !isTrusted;
   const confidence = getConfidence(message);
 
   return (
@@ -49,11 +57,11 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
             {t(`verdict.category.${category}`)}
           </AppText>
           <IconText
-            icon={SOURCE_ICONS[categorySource]}
-            text={t(`messageDetail.source.${categorySource}`)}
+            icon={SOURCE_ICONS[source]}
+            text={t(`messageDetail.source.${source}`)}
           />
         </View>
-        {!isOverridden && (
+        {hasConfidence && (
           <View accessible style={styles.confidence}>
             <AppText variant="headline">{confidence}</AppText>
             <AppText variant="caption" tone="neutral">
@@ -62,7 +70,7 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
           </View>
         )}
       </View>
-      {isOverridden ? (
+      {isOverridden && (
         <View style={[styles.row, styles.override]}>
           <AppText variant="detail" tone="neutral" style={styles.fill}>
             {t('messageDetail.originalVerdict', {
@@ -76,7 +84,8 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
             onPress={onUndoOverride}
           />
         </View>
-      ) : (
+      )}
+      {hasConfidence && (
         <ProgressBar
           progress={confidence / MAX_RISK_SCORE}
           tone={category}

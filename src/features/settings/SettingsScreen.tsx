@@ -1,66 +1,65 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {APP_VERSION} from '../../config/appVersion';
 import type {ScreenProps} from '../../navigation/routes';
-import type {Settings} from '../../services/settings/settingsSchema';
-import {AppText} from '../../shared/components/AppText';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
-import {Screen} from '../../shared/components/Screen';
-import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {SectionLabel} from '../../shared/components/SectionLabel';
-import {spacing} from '../../shared/theme/tokens';
-import {useServices} from '../common/ServicesContext';
-import {useRunAction} from '../common/useRunAction';
+import {useDeviceState} from '../common/useDeviceState';
 import {useSettings} from '../common/useSettings';
 import {AccountRows} from './AccountRows';
+import {DeleteCodesRow} from './DeleteCodesRow';
+import {SectionNote} from './SectionNote';
+import {SettingsPage} from './SettingsPage';
 import {ThemePicker} from './ThemePicker';
-import {UploadSwitches} from './UploadSwitches';
+import {useUpdateSettings} from './useUpdateSettings';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
-  const services = useServices();
-  const runAction = useRunAction();
   const settings = useSettings(state => state);
-
-  function updateSettings(changes: Partial<Settings>) {
-    runAction('updateSettings', () => services.settings.update(changes));
-  }
+  const updateSettings = useUpdateSettings();
+  const canNotify = useDeviceState(state => state.areNotificationsEnabled);
 
   return (
-    <Screen
-      isScrollable
-      header={
-        <ScreenHeader
-          title={t('settings.title')}
-          onBack={() => navigation.goBack()}
-        />
-      }>
+    <SettingsPage title={t('settings.title')}>
       <SectionLabel>{t('settings.account')}</SectionLabel>
       <AccountRows />
 
-      <SectionLabel>{t('settings.uploads.title')}</SectionLabel>
-      <UploadSwitches />
-
-      <SectionLabel>{t('settings.theme.title')}</SectionLabel>
-      <ThemePicker
-        value={settings.theme}
-        onChange={theme => updateSettings({theme})}
-      />
-
-      <SectionLabel>{t('blocked.settingsSection')}</SectionLabel>
+      <SectionLabel>{t('settings.messages')}</SectionLabel>
       <RowGroup>
+        <ListRow
+          icon={canNotify ? Bell : BellOff}
+          tone={canNotify ? 'primary' : 'review'}
+          title={t('settings.notifications.title')}
+          detail={t(
+            canNotify
+              ? `settings.notifications.${settings.notificationContent}.summary`
+              : 'settings.notifications.disabledDetail',
+          )}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <ListRow
           icon={Ban}
           title={t('blocked.title')}
           detail={t('blocked.settingsDetail')}
           onPress={() => navigation.navigate('Blocked')}
         />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('privacy.title')}
+          detail={t('privacy.summary')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </RowGroup>
 
       <SectionLabel>{t('settings.codes')}</SectionLabel>
       <RowGroup>
+        <DeleteCodesRow />
         <ListRow
           icon={ClipboardX}
           title={t('settings.clipboardAutoClear.title')}
@@ -72,13 +71,23 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           }}
         />
       </RowGroup>
-      <AppText variant="detail" tone="neutral" style={styles.note}>
-        {t('settings.clipboardAutoClear.note')}
-      </AppText>
-    </Screen>
+      <SectionNote>{t('settings.clipboardAutoClear.note')}</SectionNote>
+
+      <SectionLabel>{t('settings.theme.title')}</SectionLabel>
+      <ThemePicker
+        value={settings.theme}
+        onChange={theme => updateSettings({theme})}
+      />
+
+      <SectionLabel>{t('common.appName')}</SectionLabel>
+      <RowGroup>
+        <ListRow
+          icon={Info}
+          title={t('settings.about.title')}
+          detail={t('settings.about.version', {version: APP_VERSION})}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </SettingsPage>
   );
 }
-
-const styles = StyleSheet.create({
-  note: {paddingTop: spacing.sm, paddingHorizontal: spacing.xs},
-});

@@ -8,9 +8,9 @@ import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
 import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
-import {useRunAction} from '../common/useRunAction';
 import {useSettings} from '../common/useSettings';
 import {useEntitlement} from '../subscription/useEntitlement';
+import {useUpdateSettings} from './useUpdateSettings';
 
 const ICONS = {
   cloudEnabled: Cloud,
@@ -23,11 +23,10 @@ const ICONS = {
 export function UploadSwitches() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const services = useServices();
-  const runAction = useRunAction();
+  const updateSettings = useUpdateSettings();
   const settings = useSettings(state => state);
   const {tier} = useEntitlement();
-  const {isConfigured} = services.backend;
+  const {isConfigured} = useServices().backend;
 
   function getSwitchProps(name: keyof typeof ICONS) {
     return {
@@ -41,10 +40,7 @@ export function UploadSwitches() {
       disabled: !isConfigured,
       toggle: {
         value: isConfigured && settings[name],
-        onValueChange: (value: boolean) =>
-          runAction('updateSettings', () =>
-            services.settings.update({[name]: value}),
-          ),
+        onValueChange: (value: boolean) => updateSettings({[name]: value}),
       },
     };
   }

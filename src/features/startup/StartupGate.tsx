@@ -1,10 +1,10 @@
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
 import {Screen} from '../../shared/components/Screen';
 import {useServices} from '../common/ServicesContext';
+import {FaultScreen} from './FaultScreen';
 
 /** Starts the services, and renders `children` once settings and the database have loaded. */
 export function StartupGate({children}: {children: ReactNode}) {
@@ -20,17 +20,18 @@ export function StartupGate({children}: {children: ReactNode}) {
   if (state.status === 'ready') {
     return children;
   }
+  if (state.status === 'failed') {
+    return (
+      <FaultScreen fault={state.fault} onRetry={() => void startup.start()} />
+    );
+  }
   return (
     <Screen>
-      {state.status === 'failed' ? (
-        <ErrorState
-          title={t('startup.failedTitle')}
-          message={t(`startup.fault.${state.fault ?? 'unknown'}`)}
-          onRetry={() => void startup.start()}
-        />
-      ) : (
-        <LoadingState />
-      )}
+      <LoadingState
+        message={
+          state.status === 'wiping' ? t('privacy.delete.running') : undefined
+        }
+      />
     </Screen>
   );
 }

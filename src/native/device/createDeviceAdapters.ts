@@ -4,6 +4,7 @@ import type {Adapters} from '../adapters';
 import NativeTextwardSms from '../NativeTextwardSms';
 import {deviceClock} from './deviceClock';
 import {createDeviceContacts} from './deviceContacts';
+import {deviceFiles} from './deviceFiles';
 import {deviceLifecycle} from './deviceLifecycle';
 import {deviceLinks} from './deviceLinks';
 import {deviceLogger} from './deviceLogger';
@@ -15,6 +16,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'backend' | 'billing'> {
     sms: NativeTextwardSms,
     sql: createDeviceSqlDriver(),
     storage: AsyncStorage,
+    files: deviceFiles,
     clipboard: Clipboard,
     contacts: createDeviceContacts(deviceLogger),
     network: createDeviceNetwork(),

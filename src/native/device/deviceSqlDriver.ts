@@ -1,10 +1,7 @@
-import {
-  DocumentDirectoryPath,
-  exists,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import {DocumentDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {open} from 'react-native-nitro-sqlite';
 import type {SqlConnection, SqlDriver, SqlValue} from '../adapters';
+import {deleteIfPresent} from './deviceFiles';
 
 export const DATABASE_NAME = 'textward.db';
 
@@ -53,10 +50,7 @@ export function createDeviceSqlDriver(): SqlDriver {
         throw new Error('deleteDatabase requires a closed connection');
       }
       // nitro-sqlite's own delete leaves the WAL file, which holds message text.
-      const directoryPath = `${DocumentDirectoryPath}/${DATABASE_DIRECTORY}`;
-      if (await exists(directoryPath)) {
-        await unlink(directoryPath);
-      }
+      await deleteIfPresent(`${DocumentDirectoryPath}/${DATABASE_DIRECTORY}`);
     },
   };
 }

@@ -11,6 +11,8 @@ export const settingsSchema = z.object({
     .default('text'),
   dismissedNotices: z.array(z.enum(['contacts', 'notifications'])).default([]),
   clipboardAutoClear: z.boolean().default(false),
+  /** When "Delete codes after 24 hours" was switched on; null while it is off. */
+  deleteCodesSince: z.number().nullable().default(null),
   cloudEnabled: z.boolean().default(false),
   reportsEnabled: z.boolean().default(false),
   diagnosticsEnabled: z.boolean().default(false),

@@ -29,7 +29,7 @@ test('keeps settings from a later release', async () => {
   await app.relaunch();
 
   expect(app.services.startup.store.getState()).toMatchObject({
-    fault: 'newerVersion',
+    fault: 'newerSettings',
   });
   expect(app.phone.storage.getItems()).toEqual({settings});
 });

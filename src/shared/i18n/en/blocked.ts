@@ -1,6 +1,5 @@
 export const blocked = {
   title: 'Blocked',
-  settingsSection: 'Senders',
   settingsDetail: 'Numbers and senders you’ve blocked',
   intro:
     'Blocked numbers can’t call or text you. Texts from blocked business senders are kept here silently.',

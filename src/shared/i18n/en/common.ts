@@ -14,6 +14,7 @@ export const common = {
   errorTitle: 'Something went wrong',
   errorMessage: 'This couldn’t be loaded. Try again in a moment.',
   actionFailed: 'That didn’t work. Try again in a moment.',
+  diskFull: 'Your phone is out of storage. Free up some space, then try again.',
   messagingError: {
     roleRequired: 'Make Textward your SMS app to send or delete texts.',
     roleRequiredToBlock: 'Make Textward your SMS app to block or unblock.',

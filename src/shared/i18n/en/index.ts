@@ -7,6 +7,7 @@ import {inbox} from './inbox';
 import {messageDetail} from './messageDetail';
 import {notifications} from './notifications';
 import {onboarding} from './onboarding';
+import {privacy} from './privacy';
 import {report} from './report';
 import {settings} from './settings';
 import {startup} from './startup';
@@ -23,6 +24,7 @@ export const en = {
   messageDetail,
   notifications,
   onboarding,
+  privacy,
   report,
   settings,
   startup,

@@ -3,6 +3,7 @@ export const messageDetail = {
     local: 'Checked on this phone',
     cloud: 'Checked in the cloud',
     user: 'Marked by you',
+    trusted: 'You trust this sender',
   },
   cloud: {
     none: 'Not checked in the cloud.',
