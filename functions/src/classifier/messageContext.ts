@@ -35,7 +35,7 @@ const POINTS: Record<SenderRole, Record<Destination, number>> = {
     none: -10,
   },
   unverified: {
-    unknownSite: 0,
+    unknownSite: -10,
     redirect: -20,
     namedSite: -15,
     callback: -5,
@@ -43,7 +43,7 @@ const POINTS: Record<SenderRole, Record<Destination, number>> = {
     none: -25,
   },
   registered: {
-    unknownSite: -5,
+    unknownSite: -10,
     redirect: -25,
     namedSite: -25,
     callback: -25,
