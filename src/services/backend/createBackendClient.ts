@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 import {
   entitlementDocumentSchema,
@@ -27,6 +27,11 @@ interface FunctionCall<Result> {
   canSend?: () => Promise<boolean>;
 }
 
+const errorIdentitySchema = z.object({
+  name: z.string(),
+  code: z.string().optional(),
+});
+
 function parseResponse<Result>(
   {status, body}: BackendResponse,
   schema: z.ZodType<Result>,
@@ -37,6 +42,12 @@ function parseResponse<Result>(
   }
   const code = errorResponseSchema.safeParse(body).data?.error.code;
   throw new BackendError(code ?? 'invalid_response', status);
+}
+
+/** An HTTP client's error holds the whole request: the text, the sender and the ID token. */
+function removeRequestData(error: unknown): Error {
+  const identity = errorIdentitySchema.safeParse(error).data;
+  return Object.assign(new Error('The backend adapter rejected'), identity);
 }
 
 /** Signs in on demand. Every call has a timeout and rejects only with a `BackendError`. */
@@ -64,7 +75,7 @@ export function createBackendClient({backend, clock, logger}: ServiceContext) {
       if (error instanceof BackendError) {
         throw error;
       }
-      logger.logError('reachBackend', error);
+      logger.logError('reachBackend', removeRequestData(error));
       throw new BackendError('unreachable');
     }
   }

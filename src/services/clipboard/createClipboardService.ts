@@ -56,6 +56,14 @@ export function createClipboardService({
     scheduleClear,
     clearCopiedCode,
 
+    /** Forgets the code that this process copied, and removes it if it is still the clip. */
+    async reset(): Promise<void> {
+      if (copiedCode !== null && (await holdsCopiedCode())) {
+        clipboard.setString('');
+      }
+      copiedCode = null;
+    },
+
     /** Cancels a pending clear, which in the background would erase `text`. */
     async copyText(text: string): Promise<void> {
       clipboard.setString(text);

@@ -81,11 +81,19 @@ export function createEntitlementService(
     await update(isConfirmed ? {...fields, verification: 'verified'} : fields);
   }
 
+  /** Call before requesting a paid tier, which would otherwise resume checks under an earlier consent. */
+  async function saveRefusal({cloudEnabled}: CloudConsent): Promise<void> {
+    if (!cloudEnabled) {
+      await settings.update({cloudEnabled});
+    }
+  }
+
   return {
     store,
     load,
     update,
     saveGrant,
+    saveRefusal,
     refresh,
     startRefresh: () => work.start('refreshEntitlement', refresh),
     getTier: () => getEffectiveTier(store.getState(), clock.now()),
@@ -93,6 +101,7 @@ export function createEntitlementService(
     /** Resolves to false when the account has already used its trial. */
     async startTrial(consent: CloudConsent): Promise<boolean> {
       const signal = work.getSignal();
+      await saveRefusal(consent);
       await billing.startTrial();
       try {
         await saveGrant(

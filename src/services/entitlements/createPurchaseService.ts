@@ -122,6 +122,7 @@ export function createPurchaseService(
     consent: CloudConsent,
   ): Promise<boolean> {
     const signal = work.getSignal();
+    await entitlements.saveRefusal(consent);
     const purchase = await requestPurchase();
     if (purchase === null) {
       return false;

@@ -62,13 +62,7 @@ export function createDeletionService(
     async deleteMessages(selection: MessageSelection): Promise<void> {
       await requireRole(device);
       const deleteAfter = clock.now() + DELETION_DELAY_MS;
-      await setDeletionTime(database, selection, deleteAfter);
-      work.startAfter(
-        DELETION_DELAY_MS,
-        'flushWrites',
-        storeWriter.flushWrites,
-      );
-      // Timers stop in the background, so a task backs the timer up.
+      // Backs up the timer, which stops in the background. It precedes the write, in case the process dies.
       await work.run('scheduleDeletion', () =>
         sms.scheduleTask({
           taskName: TASK_NAMES.syncMessages,
@@ -76,7 +70,14 @@ export function createDeletionService(
           requiresNetwork: false,
         }),
       );
-      await work.run('cancelNotifications', () =>
+      await setDeletionTime(database, selection, deleteAfter);
+      work.startAfter(
+        DELETION_DELAY_MS,
+        'flushWrites',
+        storeWriter.flushWrites,
+      );
+      // Not awaited: a slow cancellation would delay the Undo offer beyond `deleteAfter`.
+      work.start('cancelNotifications', () =>
         notifications.cancelThreadNotifications(selection.threadIds),
       );
     },

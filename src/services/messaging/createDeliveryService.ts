@@ -1,6 +1,5 @@
 import {listMessagesReceivedAt} from '../../database/messageRepository';
 import {getThread, setThreadFlag} from '../../database/threadRepository';
-import type {Message} from '../../domain/message';
 import type {Delivery} from '../../native/NativeTextwardSms';
 import {refreshBlockedNumbers} from '../blocking/refreshBlockedNumbers';
 import type {CloudService} from '../cloud/createCloudService';
@@ -10,7 +9,12 @@ import {canUseSystemStore} from '../device/createDeviceService';
 import type {NotificationService} from '../notifications/createNotificationService';
 import type {ServiceContext} from '../serviceContext';
 import type {Ingestion} from '../sync/createIngestion';
-import {getStorableBody} from '../sync/matchMessages';
+import {
+  groupAnnouncements,
+  type Announcement,
+  type IngestedDelivery,
+} from './groupAnnouncements';
+import {requireRole} from './requireRole';
 
 export type DeliveryService = ReturnType<typeof createDeliveryService>;
 
@@ -25,13 +29,6 @@ function isUnstored(delivery: Delivery): boolean {
   return delivery.systemId === null;
 }
 
-function isDeliveredBy(delivery: Delivery, message: Message): boolean {
-  return delivery.systemId === null
-    ? message.address === (delivery.address ?? '') &&
-        message.body === getStorableBody(delivery.body)
-    : message.systemId === delivery.systemId;
-}
-
 /** Turns the native delivery journal into classified, announced messages. Needs no UI. */
 export function createDeliveryService(
   context: ServiceContext,
@@ -39,16 +36,20 @@ export function createDeliveryService(
 ) {
   const {database, device, settings, sms, work} = context;
 
-  async function ingestDelivery(delivery: Delivery, journal: Delivery[]) {
-    if (isUnstored(delivery)) {
-      await ingestion.ingestUnstored(
-        delivery.date,
-        journal.filter(
-          entry => isUnstored(entry) && entry.date === delivery.date,
-        ),
-      );
-    } else {
-      await ingestion.ingestDate(delivery.table, delivery.date);
+  function ingestUnstored({date}: Delivery, journal: Delivery[]) {
+    return ingestion.ingestUnstored(
+      date,
+      journal.filter(entry => isUnstored(entry) && entry.date === date),
+    );
+  }
+
+  /** A missing row was deleted, unless another app is restoring the store. That app needs the role. */
+  async function ingestStored({table, date}: Delivery): Promise<void> {
+    const batch = await ingestion.ingestDate(table, date);
+    if (batch.rowCount === 0 || !batch.wasStoreStable) {
+      await requireRole(device);
+      await ingestion.ingestDate(table, date);
+      await requireRole(device);
     }
   }
 
@@ -60,46 +61,83 @@ export function createDeliveryService(
     }
   }
 
-  /** Acknowledges last, so that a failure leaves the delivery to be retried and announced natively. */
-  async function announceDelivery(delivery: Delivery, journal: Delivery[]) {
-    await work.run('refreshSender', () =>
-      contacts.refreshSender(delivery.address ?? ''),
-    );
-    await ingestDelivery(delivery, journal);
+  async function storeDelivery(
+    delivery: Delivery,
+    journal: Delivery[],
+  ): Promise<IngestedDelivery> {
+    const address = delivery.address ?? '';
+    await work.run('refreshSender', () => contacts.refreshSender(address));
+    await (isUnstored(delivery)
+      ? ingestUnstored(delivery, journal)
+      : ingestStored(delivery));
     const candidates = await listMessagesReceivedAt(
       database,
       delivery.table === 'mms',
       delivery.date,
     );
-    // After a renumbering no id matches, and the date alone identifies the message.
-    const message =
-      candidates.find(candidate => isDeliveredBy(delivery, candidate)) ??
-      candidates[candidates.length - 1];
-    if (message) {
-      await unarchiveThread(message.threadId);
+    return {
+      deliveryId: delivery.deliveryId,
+      // `delivery.systemId` is stale after a renumbering, so the date and the sender identify the text.
+      messages: candidates.filter(message => message.address === address),
+    };
+  }
+
+  /** Acknowledges last, so that a failure leaves the deliveries to be retried and announced natively. */
+  async function announceThread({
+    deliveryIds,
+    messages,
+    shownMessages,
+  }: Announcement): Promise<void> {
+    const signal = work.getSignal();
+    for (const threadId of new Set(messages.map(message => message.threadId))) {
+      await unarchiveThread(threadId);
+    }
+    for (const message of shownMessages) {
       await notifications.announceMessage(message);
+    }
+    for (const message of messages) {
       await work.run('requestCloudCheck', () => cloud.requestCheck(message));
     }
-    await sms.acknowledgeDeliveries([delivery.deliveryId]);
+    // The deletion of local data cancels every notification, so these are posted again afterwards.
+    if (!signal.aborted) {
+      await sms.acknowledgeDeliveries(deliveryIds);
+    }
   }
 
   return {
+    /** Stores every text before the first notification, because Android accepts only a few posts a second. */
     processDeliveries: createCoalescedTask(async () => {
+      const signal = work.getSignal();
       await settings.load();
       const canReadStore = canUseSystemStore(await device.refresh());
       const journal = await sms.recoverDeliveries();
-      await work.run('refreshBlockedNumbers', () =>
-        refreshBlockedNumbers(context),
+      const pendingDeliveries = journal.filter(
+        delivery =>
+          !delivery.isAcknowledged && (canReadStore || isUnstored(delivery)),
       );
-      for (const delivery of journal) {
-        if (
-          !delivery.isAcknowledged &&
-          (canReadStore || isUnstored(delivery))
-        ) {
-          await work.run('announceDelivery', () =>
-            announceDelivery(delivery, journal),
-          );
+      // Before Onboarding, the database stays empty until a text arrives.
+      if (
+        settings.store.getState().isOnboarded ||
+        pendingDeliveries.length > 0
+      ) {
+        await work.run('refreshBlockedNumbers', () =>
+          refreshBlockedNumbers(context),
+        );
+      }
+      const ingested: IngestedDelivery[] = [];
+      for (const delivery of pendingDeliveries) {
+        if (signal.aborted) {
+          return;
         }
+        await work.run('storeDelivery', async () => {
+          ingested.push(await storeDelivery(delivery, journal));
+        });
+      }
+      for (const announcement of groupAnnouncements(ingested)) {
+        if (signal.aborted) {
+          return;
+        }
+        await work.run('announceThread', () => announceThread(announcement));
       }
     }),
 
@@ -107,7 +145,7 @@ export function createDeliveryService(
     async retryUnstoredTexts(): Promise<boolean> {
       const unstored = (await sms.recoverDeliveries()).filter(isUnstored);
       for (const delivery of unstored) {
-        await ingestDelivery(delivery, unstored);
+        await ingestUnstored(delivery, unstored);
       }
       return unstored.length > 0;
     },

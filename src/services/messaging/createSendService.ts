@@ -1,4 +1,5 @@
 import {
+  getMessage,
   getThreadSubscriptionId,
   hasPendingSends,
 } from '../../database/messageRepository';
@@ -101,8 +102,13 @@ export function createSendService(
 
     async retrySend(message: Message): Promise<void> {
       await requireRole(device);
-      await sms.retrySend(getStoreKey(message));
-      await trackSend(message.timestamp);
+      // After a renumbering, `message.systemId` names no row or another text.
+      await ingestion.ingestDate('sms', message.timestamp);
+      const current = await getMessage(database, message.id);
+      if (current) {
+        await sms.retrySend(getStoreKey(current));
+        await trackSend(current.timestamp);
+      }
     },
 
     async retryMmsDownload(message: Message): Promise<void> {

@@ -44,8 +44,15 @@ export function createThreadService(
 
     getThreads: (threadIds: string[]) => getThreads(database, threadIds),
 
-    setArchived: (threadIds: string[], isArchived: boolean) =>
-      setThreadFlag(database, threadIds, 'archived', isArchived),
+    /** Archiving also cancels the threads' notifications. */
+    async setArchived(threadIds: string[], isArchived: boolean): Promise<void> {
+      await setThreadFlag(database, threadIds, 'archived', isArchived);
+      if (isArchived) {
+        work.start('cancelNotifications', () =>
+          notifications.cancelThreadNotifications(threadIds),
+        );
+      }
+    },
 
     setPinned: (threadIds: string[], isPinned: boolean) =>
       setThreadFlag(database, threadIds, 'isPinned', isPinned),

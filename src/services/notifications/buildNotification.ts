@@ -83,10 +83,10 @@ export function buildNotification(
   const chatMessages = input.unreadMessages
     .filter(unread => getChannel(unread) === channel)
     .reverse();
+  // After the clock is set back, `message` can be older than every listed message.
+  const isListed = chatMessages.some(({id}) => id === message.id);
   const lineMessages =
-    channel === 'messages' && chatMessages.length > 0
-      ? chatMessages
-      : [message];
+    channel === 'messages' && isListed ? chatMessages : [message];
   const canReply =
     channel === 'messages' &&
     thread.participants.length === 0 &&

@@ -1,8 +1,10 @@
-import {listUnreadMessages} from '../../database/messageRepository';
+import {getMessage, listUnreadMessages} from '../../database/messageRepository';
+import {listUnreadThreadIds} from '../../database/readStateRepository';
 import {getThread} from '../../database/threadRepository';
 import type {Message} from '../../domain/message';
 import type {NotificationChannel} from '../../native/NativeTextwardSms';
 import type {ServiceContext} from '../serviceContext';
+import type {Settings} from '../settings/settingsSchema';
 import {buildNotification, getChannel} from './buildNotification';
 
 export type NotificationService = ReturnType<typeof createNotificationService>;
@@ -27,24 +29,27 @@ export function createNotificationService({
 
   /** With `updatedChannel`, silently replaces the notification that is visible on that channel. */
   async function postNotification(
-    message: Message,
+    {id, threadId}: Message,
     updatedChannel: NotificationChannel | null,
   ): Promise<void> {
-    const thread = await getThread(database, message.threadId);
+    const thread = await getThread(database, threadId);
     if (!thread || thread.isMuted || thread.isBlocked) {
       return;
     }
-    if (message.read || isOnScreen(thread.id)) {
+    const unreadMessages = await listUnreadMessages(
+      database,
+      threadId,
+      MAX_LINE_COUNT,
+    );
+    // Read last: a message that has been read or deleted meanwhile must not be shown.
+    const message = await getMessage(database, id);
+    if (!message || message.read || isOnScreen(threadId)) {
       return;
     }
     const request = buildNotification({
       thread,
       message,
-      unreadMessages: await listUnreadMessages(
-        database,
-        thread.id,
-        MAX_LINE_COUNT,
-      ),
+      unreadMessages,
       content: settings.store.getState().notificationContent,
       regionCode: device.store.getState().regionCode,
       isUpdateOnly: updatedChannel !== null,
@@ -55,7 +60,27 @@ export function createNotificationService({
     });
   }
 
+  async function cancelThreadNotifications(threadIds: string[]): Promise<void> {
+    await Promise.all(
+      threadIds.flatMap(threadId =>
+        CHANNELS.map(channel => sms.cancelNotification(threadId, channel)),
+      ),
+    );
+  }
+
   return {
+    cancelThreadNotifications,
+
+    /** Also cancels the visible notifications, which may show what `content` hides. */
+    async setContent(content: Settings['notificationContent']): Promise<void> {
+      await settings.update({notificationContent: content});
+      if (content !== 'textAndCodes') {
+        await cancelThreadNotifications(
+          await listUnreadThreadIds(database, 'all'),
+        );
+      }
+    },
+
     /** Messages of the visible thread are not announced while the app is in the foreground. */
     setVisibleThread(threadId: string | null): void {
       visibleThreadId = threadId;
@@ -94,14 +119,6 @@ export function createNotificationService({
       if (shownMessage === message) {
         await postNotification(message, channel);
       }
-    },
-
-    async cancelThreadNotifications(threadIds: string[]): Promise<void> {
-      await Promise.all(
-        threadIds.flatMap(threadId =>
-          CHANNELS.map(channel => sms.cancelNotification(threadId, channel)),
-        ),
-      );
     },
   };
 }

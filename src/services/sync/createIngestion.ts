@@ -20,6 +20,7 @@ import {createLocalClassifier} from './createLocalClassifier';
 import {
   getDirection,
   getStorableBody,
+  leaveUnsettled,
   matchByContent,
   matchById,
   type Match,
@@ -39,6 +40,8 @@ export interface BatchResult {
   minDate: number;
   rowCount: number;
   insertedCount: number;
+  /** False when a row was deleted or replaced while the batch was read. */
+  wasStoreStable: boolean;
   /** Local rows in the batch's date range that the system store does not have. */
   orphans: LocalHeader[];
 }
@@ -208,10 +211,11 @@ export function createIngestion(context: ServiceContext) {
   /** Inserts and updates the rows of `readBatch`, which runs under the store mutex. Never removes a message. */
   function ingestHeaders(
     readBatch: () => Promise<HeaderBatch>,
+    matchHeaders: typeof matchById,
   ): Promise<BatchResult> {
     return storeMutex.runExclusive(async () => {
       const {table, headers, minDate, beforeDate} = await readBatch();
-      const byId = matchById(
+      const byId = matchHeaders(
         table,
         headers,
         await listLocalHeaders(database, table === 'mms', minDate, beforeDate),
@@ -228,6 +232,7 @@ export function createIngestion(context: ServiceContext) {
         minDate,
         rowCount: headers.length,
         insertedCount: byContent.newSources.length,
+        wasStoreStable,
         orphans: wasStoreStable ? byContent.orphans : [],
       };
     });
@@ -238,12 +243,14 @@ export function createIngestion(context: ServiceContext) {
 
     /** Ingests about `size` rows older than `beforeDate`. */
     ingestBatch: (table: StoreTable, beforeDate: number, size: number) =>
-      ingestHeaders(() => readHeaderBatch(sms, table, beforeDate, size)),
+      ingestHeaders(
+        () => readHeaderBatch(sms, table, beforeDate, size),
+        matchById,
+      ),
 
-    /** Ingests the rows dated exactly `date`. */
-    async ingestDate(table: StoreTable, date: number): Promise<void> {
-      await ingestHeaders(() => readDateBatch(sms, table, date));
-    },
+    /** Ingests the rows dated exactly `date`. They are few, so each is compared by content. */
+    ingestDate: (table: StoreTable, date: number) =>
+      ingestHeaders(() => readDateBatch(sms, table, date), leaveUnsettled),
 
     /** Saves texts of one `date` that the system store refused. Sync links them once it has them. */
     ingestUnstored(date: number, deliveries: Delivery[]): Promise<void> {

@@ -7,15 +7,18 @@ import {
   listPendingReadStates,
   type PendingWrite,
 } from '../../database/readStateRepository';
+import {readBodies} from '../../database/syncRepository';
 import type {StoreKey, StoreTable} from '../../native/NativeTextwardSms';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
 import {canUseSystemStore} from '../device/createDeviceService';
 import type {ServiceContext} from '../serviceContext';
+import {getStorableBody} from './matchMessages';
 import {BATCH_SIZE, STORE_TABLES} from './readHeaderBatch';
 
 export type StoreWriter = ReturnType<typeof createStoreWriter>;
 
 interface WriteQueue {
+  table: StoreTable;
   listPending(afterId: number): Promise<PendingWrite[]>;
   /** Resolves to the system ids that were written. */
   writeToStore(keys: StoreKey[]): Promise<number[]>;
@@ -33,6 +36,27 @@ export function createStoreWriter({
   sms,
   storeMutex,
 }: ServiceContext) {
+  /** A renumbering can give a key to another message of the same date, so the contents are compared too. */
+  async function listCurrentWrites(table: StoreTable, writes: PendingWrite[]) {
+    const bodies = await readBodies(
+      database,
+      writes.map(write => write.messageId),
+    );
+    const contents = await sms.readContents(
+      table,
+      writes.map(write => write.id),
+    );
+    const contentsById = new Map(contents.map(row => [row.id, row]));
+    return writes.filter(({id, messageId, address}) => {
+      const content = contentsById.get(id);
+      return (
+        content !== undefined &&
+        (content.address ?? '') === address &&
+        getStorableBody(content.body) === bodies.get(messageId)
+      );
+    });
+  }
+
   /** Resolves to the last message id handled, or null when the queue is exhausted. */
   async function flushBatch(queue: WriteQueue, afterId: number) {
     const pending = await queue.listPending(afterId);
@@ -44,11 +68,12 @@ export function createStoreWriter({
       }
       writesById.set(write.id, write);
     }
-    const writes = [...writesById.values()];
-    const lastWrite = writes[writes.length - 1];
+    const batch = [...writesById.values()];
+    const lastWrite = batch[batch.length - 1];
     if (lastWrite === undefined) {
       return null;
     }
+    const writes = await listCurrentWrites(queue.table, batch);
     const writtenIds = new Set(
       await queue.writeToStore(
         writes.map(({id, date, address}) => ({id, date, address})),
@@ -68,6 +93,7 @@ export function createStoreWriter({
 
   function createReadQueue(table: StoreTable, isRead: boolean): WriteQueue {
     return {
+      table,
       listPending: afterId =>
         listPendingReadStates(database, {
           isMms: table === 'mms',
@@ -82,6 +108,7 @@ export function createStoreWriter({
 
   function createDeletionQueue(table: StoreTable): WriteQueue {
     return {
+      table,
       listPending: afterId =>
         listDueDeletions(database, {
           isMms: table === 'mms',

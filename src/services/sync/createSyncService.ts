@@ -35,6 +35,8 @@ interface SyncDependencies {
   storeWriter: StoreWriter;
 }
 
+type BatchListener = (insertedCount: number) => void;
+
 const NEWEST_BATCH_SIZE = 50;
 const MAX_TARGETED_CHANGES = 50;
 
@@ -43,7 +45,7 @@ export function createSyncService(
   context: ServiceContext,
   {contacts, deliveries, ingestion, sending, storeWriter}: SyncDependencies,
 ) {
-  const {clock, database, device, settings, sms, storeMutex, work} = context;
+  const {database, device, settings, sms, storeMutex, work} = context;
   const importStore = createStore<ImportProgress>(() => ({
     status: 'pending',
     importedCount: 0,
@@ -59,20 +61,38 @@ export function createSyncService(
     );
   }
 
-  /** Resolves to whether the scan was complete. Only then are missing messages removed. */
-  async function reconcileMessages(onBatch: (insertedCount: number) => void) {
-    const signal = work.getSignal();
-    const startedAt = clock.now();
-    const hasUnstoredTexts = await deliveries.retryUnstoredTexts();
+  /** Resolves to the local rows that the system store lacks, or to null when the scan was incomplete. */
+  async function findOrphans(signal: AbortSignal, onBatch: BatchListener) {
     const orphans = await scanSystemStore(ingestion, signal, onBatch);
     // Without the role the provider hides rows, which must not read as deletions.
-    if (orphans === null || !(await canSync())) {
+    return orphans !== null && (await canSync()) ? orphans : null;
+  }
+
+  /**
+   * Resolves to whether the scan was complete. A message is removed only when a second
+   * scan misses it too, because a restore may have refilled the store during the first.
+   */
+  async function reconcileMessages(onBatch: BatchListener): Promise<boolean> {
+    const signal = work.getSignal();
+    await deliveries.retryUnstoredTexts();
+    const firstOrphans = await findOrphans(signal, onBatch);
+    if (firstOrphans === null) {
       return false;
     }
-    const removed = orphans.filter(
-      ({systemId, timestamp}) =>
-        systemId !== null || (!hasUnstoredTexts && timestamp < startedAt),
+    if (firstOrphans.length === 0) {
+      return true;
+    }
+    const hasUnstoredTexts = await deliveries.retryUnstoredTexts();
+    const candidateIds = new Set(
+      firstOrphans
+        .filter(({systemId}) => systemId !== null || !hasUnstoredTexts)
+        .map(orphan => orphan.id),
     );
+    const secondOrphans = await findOrphans(signal, onBatch);
+    if (secondOrphans === null) {
+      return false;
+    }
+    const removed = secondOrphans.filter(({id}) => candidateIds.has(id));
     await storeMutex.runExclusive(() =>
       purgeMessages(database, {
         messageIds: removed.map(orphan => orphan.id),

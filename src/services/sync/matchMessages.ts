@@ -80,6 +80,17 @@ export function matchById(
   };
 }
 
+/** The alternative to `matchById` that trusts no id. */
+export const leaveUnsettled: typeof matchById = (
+  _table,
+  headers,
+  localHeaders,
+) => ({
+  matches: [],
+  unsettledHeaders: headers,
+  unsettledLocals: localHeaders,
+});
+
 /** Pairs rows on date, direction, address and body. Identical messages keep their ids where they can. */
 export function matchByContent(
   sources: SourceMessage[],
