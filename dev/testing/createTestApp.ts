@@ -1,10 +1,10 @@
 import {setImmediate} from 'node:timers/promises';
-import type {DeviceContact} from '../../src/native/adapters';
+import type {Adapters, DeviceContact} from '../../src/native/adapters';
 import type {DeviceState} from '../../src/native/NativeTextwardSms';
 import {createServices} from '../../src/services/createServices';
 import {createHeadlessTasks} from '../../src/services/headlessTasks';
 import {createFakeBilling} from '../billing.fake';
-import {createManualClock} from '../fakes/clocks';
+import {createManualClock, type ManualClock} from '../fakes/clocks';
 import {ALL_ACCESS_GRANTED} from '../fakes/device';
 import {createFakePhone} from '../fakes/fakePhone';
 import type {StoreRowInput} from '../fakes/systemStore';
@@ -31,6 +31,9 @@ export interface TestAppOptions extends LaunchOptions {
   hasBackend?: boolean;
   /** Defaults to an in-memory database. */
   databasePath?: string;
+  clock?: ManualClock;
+  /** Called once per process, to intercept or replace its adapters. */
+  wrapAdapters?: (adapters: Adapters) => Adapters;
 }
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
@@ -44,8 +47,9 @@ export async function createTestApp({
   hasUi = true,
   hasBackend = false,
   databasePath,
+  clock = createManualClock(START_TIME),
+  wrapAdapters = adapters => adapters,
 }: TestAppOptions = {}) {
-  const clock = createManualClock(START_TIME);
   const sql = createSqliteDriver(databasePath);
   const phone = createFakePhone({clock});
   phone.store.replaceRows(rows);
@@ -63,12 +67,14 @@ export async function createTestApp({
   const backend = createFakeBackend(clock);
   const billing = createFakeBilling(phone.adapters);
   const createProcessServices = () =>
-    createServices({
-      ...phone.adapters,
-      sql,
-      backend: hasBackend ? backend.adapter : null,
-      billing: billing.adapter,
-    });
+    createServices(
+      wrapAdapters({
+        ...phone.adapters,
+        sql,
+        backend: hasBackend ? backend.adapter : null,
+        billing: billing.adapter,
+      }),
+    );
   let services = createProcessServices();
 
   /** The fakes and the driver settle in microtasks, so one macrotask drains all running work. */
