@@ -91,7 +91,9 @@ test('saves no message of a batch in which one violates a constraint', async () 
   const database = createDatabase(createSqliteDriver());
   const messages = [buildMessage({}), buildMessage({category: null})];
 
-  await expect(saveBatch(database, messages, [])).rejects.toThrow('NOT NULL');
+  await expect(saveBatch(database, messages, [])).rejects.toMatchObject({
+    code: 'SQLITE_CONSTRAINT_NOTNULL',
+  });
 
   expect(await countMessages(database)).toBe(0);
 });
