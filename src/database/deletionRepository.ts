@@ -1,6 +1,10 @@
 import type {Category} from '../domain/verdict';
 import type {Database} from './createDatabase';
-import {buildDraftStatements, type Draft} from './draftRepository';
+import {
+  buildDraftStatements,
+  CLEAR_SENT_DRAFTS,
+  type Draft,
+} from './draftRepository';
 import {PENDING_WRITE_COLUMNS, type PendingWrite} from './readStateRepository';
 import {createStatement, IN_LIST, toJsonList} from './statements';
 import {buildEmptyThreadDeletion} from './threadStatements';
@@ -44,6 +48,7 @@ export function setDeletionTime(
         ? drafts
         : drafts.map(draft => ({...draft, body: ''})),
     ),
+    CLEAR_SENT_DRAFTS,
     ...buildSummaryStatements(threadIds),
   ]);
 }

@@ -14,6 +14,7 @@ import {
   type Announcement,
   type IngestedDelivery,
 } from './groupAnnouncements';
+import {groupBy} from './groupBy';
 import {requireRole} from './requireRole';
 
 export type DeliveryService = ReturnType<typeof createDeliveryService>;
@@ -27,6 +28,11 @@ interface DeliveryDependencies {
 
 function isUnstored(delivery: Delivery): boolean {
   return delivery.systemId === null;
+}
+
+/** Deliveries with the same key are ingested by one call. */
+function getIngestionKey(delivery: Delivery): string {
+  return JSON.stringify([delivery.table, delivery.date, isUnstored(delivery)]);
 }
 
 /** Turns the native delivery journal into classified, announced messages. Needs no UI. */
@@ -61,25 +67,30 @@ export function createDeliveryService(
     }
   }
 
-  async function storeDelivery(
-    delivery: Delivery,
+  /** Every delivery of `group` has the same `getIngestionKey`. */
+  async function storeDeliveries(
+    group: [Delivery, ...Delivery[]],
     journal: Delivery[],
-  ): Promise<IngestedDelivery> {
-    const address = delivery.address ?? '';
-    await work.run('refreshSender', () => contacts.refreshSender(address));
-    await (isUnstored(delivery)
-      ? ingestUnstored(delivery, journal)
-      : ingestStored(delivery));
+  ): Promise<IngestedDelivery[]> {
+    const [first] = group;
+    for (const address of new Set(group.map(entry => entry.address ?? ''))) {
+      await work.run('refreshSender', () => contacts.refreshSender(address));
+    }
+    await (isUnstored(first)
+      ? ingestUnstored(first, journal)
+      : ingestStored(first));
     const candidates = await listMessagesReceivedAt(
       database,
-      delivery.table === 'mms',
-      delivery.date,
+      first.table === 'mms',
+      first.date,
     );
-    return {
-      deliveryId: delivery.deliveryId,
-      // `delivery.systemId` is stale after a renumbering, so the date and the sender identify the text.
-      messages: candidates.filter(message => message.address === address),
-    };
+    // A delivery's `systemId` is stale after a renumbering, so the date and the sender identify its text.
+    return group.map(({deliveryId, address}) => ({
+      deliveryId,
+      messages: candidates.filter(
+        message => message.address === (address ?? ''),
+      ),
+    }));
   }
 
   /** Acknowledges last, so that a failure leaves the deliveries to be retried and announced natively. */
@@ -125,12 +136,12 @@ export function createDeliveryService(
         );
       }
       const ingested: IngestedDelivery[] = [];
-      for (const delivery of pendingDeliveries) {
+      for (const group of groupBy(pendingDeliveries, getIngestionKey)) {
         if (signal.aborted) {
           return;
         }
-        await work.run('storeDelivery', async () => {
-          ingested.push(await storeDelivery(delivery, journal));
+        await work.run('storeDeliveries', async () => {
+          ingested.push(...(await storeDeliveries(group, journal)));
         });
       }
       for (const announcement of groupAnnouncements(ingested)) {

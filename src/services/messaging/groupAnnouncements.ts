@@ -1,5 +1,6 @@
 import type {Message} from '../../domain/message';
 import {getChannel} from '../notifications/buildNotification';
+import {groupBy} from './groupBy';
 
 /** A journal entry with the visible messages that match it. */
 export interface IngestedDelivery {
@@ -30,13 +31,15 @@ function listShownMessages(messages: Message[]): Message[] {
 export function groupAnnouncements(
   deliveries: IngestedDelivery[],
 ): Announcement[] {
-  const groups = new Map<string | undefined, IngestedDelivery[]>();
-  for (const delivery of deliveries) {
-    const threadId = delivery.messages[0]?.threadId;
-    groups.set(threadId, [...(groups.get(threadId) ?? []), delivery]);
-  }
-  return [...groups.values()].map(group => {
-    const messages = group.flatMap(delivery => delivery.messages);
+  const groups = groupBy(deliveries, ({messages}) => messages[0]?.threadId);
+  return groups.map(group => {
+    // Deliveries of one date and sender match the same messages.
+    const messagesById = new Map(
+      group
+        .flatMap(delivery => delivery.messages)
+        .map(message => [message.id, message]),
+    );
+    const messages = [...messagesById.values()];
     return {
       deliveryIds: group.map(delivery => delivery.deliveryId),
       messages,

@@ -29,6 +29,10 @@ function receiveConcurrently(app, texts) {
   );
 }
 
+function receiveInOneMillisecond(app, texts) {
+  return Promise.all(texts.map(app.phone.receiveSms));
+}
+
 async function receiveBeforeJavaScriptStarts(app, texts) {
   app.phone.detachApp();
   await receiveInSequence(app, texts);
@@ -39,6 +43,7 @@ async function receiveBeforeJavaScriptStarts(app, texts) {
 describe.each([
   ['in sequence', receiveInSequence],
   ['concurrently', receiveConcurrently],
+  ['in one millisecond', receiveInOneMillisecond],
   ['before JavaScript starts', receiveBeforeJavaScriptStarts],
 ])('500 texts that arrive %s', (_name, receiveTexts) => {
   test.each([

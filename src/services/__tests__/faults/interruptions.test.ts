@@ -37,6 +37,21 @@ test('Undo is offered without waiting for the notifications to be cancelled', as
   });
 });
 
+test('Undo does not restore a draft that turned out to be sent', async () => {
+  const app = await createTestApp({rows: [buildRow()], hasUi: false});
+  const text = {address: ADDRESSES.friend, body: 'On my way'};
+  await app.services.drafts.saveDraft(text.address, text.body);
+  app.sql.setBatchesFailing(true);
+  await app.services.sending.sendMessage(text);
+  app.sql.setBatchesFailing(false);
+  const selection = await deleteThread(app);
+  await app.services.sync.syncMessages();
+
+  await app.services.deletion.undoDeletion(selection);
+
+  expect(await app.services.drafts.getDraft(text.address)).toBe('');
+});
+
 test('a text that is deleted while an earlier one is being announced is not shown', async () => {
   const app = await createInterceptedApp();
   app.beforeNextCall('postNotification', () =>
