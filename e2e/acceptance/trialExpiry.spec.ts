@@ -21,8 +21,10 @@ test('8. Trial expiry: the tier is expired, cloud is off and messages remain', a
   );
   await app.getButton('Settings').click();
   await expect(app.getText('Your trial has ended')).toBeVisible();
+  await app.getButton(/^Data and privacy/).click();
   await expect(app.getButton(/^Cloud checks, Off/)).toBeVisible();
-  await app.getButton('Back').click();
+  await panel.pressButton('Back');
+  await panel.pressButton('Back');
   await panel.receiveText('+12025550167', BODY);
   await app.openDetail(BODY);
   await expect(app.getText('Checked on this phone')).toBeVisible();

@@ -32,6 +32,7 @@ export function PrivacyScreen({navigation}: ScreenProps<'Privacy'>) {
           onPress={() => navigation.navigate('DeleteData')}
         />
       </RowGroup>
+      <SectionNote>{t('privacy.export.note')}</SectionNote>
       <View style={styles.footnote}>
         <IconText icon={ShieldCheck} text={t('privacy.noAds')} />
       </View>

@@ -46,22 +46,25 @@ export function FaultScreen({fault, onRetry, onDismiss}: FaultScreenProps) {
   // Only corruption never ends by itself, so only there the recovery is the main action.
   const isRecoveryPrimary = fault === 'corrupt';
 
+  const recoveryButton = recovery && (
+    <Button
+      size="large"
+      variant={isRecoveryPrimary ? 'filled' : 'outlined'}
+      label={t(`startup.${recovery}.action`)}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
+
   const footer = (
     <View style={styles.footer}>
-      {recovery && (
-        <Button
-          size="large"
-          variant={isRecoveryPrimary ? 'filled' : 'outlined'}
-          label={t(`startup.${recovery}.action`)}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
+      {isRecoveryPrimary && recoveryButton}
       <Button
         size="large"
         variant={isRecoveryPrimary ? 'outlined' : 'filled'}
         label={t('common.retry')}
         onPress={onRetry}
       />
+      {!isRecoveryPrimary && recoveryButton}
       {onDismiss && (
         <Button
           variant="text"

@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../../native/adapters';
+import {hasErrorCode} from '../backend/BackendError';
 import type {CloudService} from '../cloud/createCloudService';
 import type {DiagnosticsService} from '../diagnostics/createDiagnosticsService';
 import type {EntitlementService} from '../entitlements/createEntitlementService';
@@ -45,14 +46,23 @@ export function createBackendSync(
     work.start('uploadDiagnostics', diagnostics.uploadDiagnostics);
   }
 
+  async function signIn(): Promise<void> {
+    resumeUploads();
+    try {
+      await entitlements.refresh();
+    } catch (error) {
+      // Deleting local data cancels the request on purpose.
+      if (!hasErrorCode(error, 'cancelled')) {
+        throw error;
+      }
+    }
+  }
+
   /** No account is created before the user has completed Onboarding. */
   function scheduleSignIn(): void {
     cancelTimer?.();
     if (settings.store.getState().isOnboarded) {
-      cancelTimer = work.startAfter(SIGN_IN_DELAY_MS, 'signIn', () => {
-        resumeUploads();
-        return entitlements.refresh();
-      });
+      cancelTimer = work.startAfter(SIGN_IN_DELAY_MS, 'signIn', signIn);
     }
   }
 

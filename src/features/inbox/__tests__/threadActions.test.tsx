@@ -46,7 +46,9 @@ describe('archive', () => {
     const app = await renderApp({rows: [buildRow()]});
     app.sql.setBatchesFailing(true);
     await runRowAction('archive');
-    expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/out of storage\. Free up/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -21,6 +21,7 @@ import {
   listSystemBodies,
 } from '../../../../dev/testing/queries';
 import {setUpDatabasePath} from '../../../../dev/testing/setUpDatabasePath';
+import {SIGN_IN_DELAY_MS} from '../../startup/createBackendSync';
 
 const getDatabasePath = setUpDatabasePath();
 const neverSettle = () => new Promise(() => undefined);
@@ -35,10 +36,10 @@ function createExport(app, onProgress = () => undefined) {
   return app.services.exports.createExport({signal, onProgress});
 }
 
-/** Everything that the app has stored, without the system store. */
+/** Everything that the app has stored, without the system store and the phone's contacts. */
 async function readStoredText({phone}) {
   const directory = dirname(getDatabasePath());
-  const {rows: _rows, contacts: _contacts, ...snapshot} = phone.getSnapshot();
+  const snapshot = {...phone.getSnapshot(), rows: [], contacts: []};
   return [
     ...readdirSync(directory).map(name =>
       readFileSync(join(directory, name), 'latin1'),
@@ -156,6 +157,16 @@ test('works on a full disk', async () => {
 
   expect(countMessageRows(app)).toBe(0);
   expect(app.phone.storage.getItems()).toEqual({});
+});
+
+test('logs no error for the sign-in that it cancels', async () => {
+  const app = await createTestApp({hasBackend: true});
+  app.backend.holdCalls('readEntitlement');
+  await app.advanceTime(SIGN_IN_DELAY_MS);
+
+  await deleteAllData(app);
+
+  expect(app.phone.logger.getErrors()).toEqual([]);
 });
 
 describe('work in flight writes nothing back:', () => {

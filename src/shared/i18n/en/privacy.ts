@@ -11,8 +11,8 @@ export const privacy = {
     detail_other: '{{count, number}} messages as a JSON file',
     detailWithoutCount: 'Your messages as a JSON file',
     runningTitle: 'Preparing your export',
-    runningMessage:
-      'The file holds your messages and codes, unencrypted. Share it only with a place you trust.',
+    runningMessage: 'You’ll choose where to save it next.',
+    note: 'An export holds your messages and codes, unencrypted. Save it only somewhere you trust.',
     progress: '{{exportedCount, number}} of {{totalCount, number}} messages',
     failedTitle: 'The export didn’t finish',
     failed: 'Your messages weren’t changed. Try again in a moment.',

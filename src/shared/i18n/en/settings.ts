@@ -40,7 +40,7 @@ export const settings = {
   deleteCodes: {
     title: 'Delete codes after 24 hours',
     detailOff: 'Only codes that arrive from now on',
-    detailOn: 'Codes received since you turned this on',
+    detailOn: 'Only codes since you turned it on',
     confirmTitle: 'Delete new codes after a day?',
     confirmMessage:
       'Texts with a code that arrive from now on are deleted from this phone for good after 24 hours. Textward keeps the ones you marked, ones with a scam warning, ones from your contacts and ones that are still valid.',
@@ -63,7 +63,7 @@ export const settings = {
     textAndCodes: {
       title: 'Text and codes',
       summary: 'Show text and codes',
-      detail: 'Anyone who sees your screen can read a code',
+      detail: 'Visible to anyone near your screen',
     },
     note: 'Copy works from a code’s notification with every choice. Your lock screen may show notifications in full.',
     system: 'On this phone',
