@@ -87,6 +87,15 @@ describe('unusual content', () => {
   });
 
   test.each([
+    ['high', 'a\ud83db'],
+    ['low', 'a\ude00b'],
+  ])('an unpaired %s surrogate is stored as U+FFFD', async (_, body) => {
+    const app = await createTestApp({rows: [buildRow({body})]});
+
+    expect(await listBodies(app)).toEqual(['a\ufffdb']);
+  });
+
+  test.each([
     ['an unpaired surrogate', 'Cut off \ud83d'],
     ['a NUL character', 'Before\0after'],
   ])(
