@@ -2,6 +2,13 @@ const MAX_ENTRY_COUNT = 2000;
 
 const caches: Map<string, unknown>[] = [];
 
+/** Returns a map that `clearCaches` empties. Call it at module level. */
+export function createCache<Value>(): Map<string, Value> {
+  const cache = new Map<string, Value>();
+  caches.push(cache);
+  return cache;
+}
+
 /**
  * Caches the results of the pure function `compute`, and empties the cache when it is full.
  * Call it at module level, for keys that repeat across messages, such as senders and hosts,
@@ -10,8 +17,7 @@ const caches: Map<string, unknown>[] = [];
 export function memoize<Result extends object | string | boolean | null>(
   compute: (key: string) => Result,
 ): (key: string) => Result {
-  const cache = new Map<string, Result>();
-  caches.push(cache);
+  const cache = createCache<Result>();
   return key => {
     let result = cache.get(key);
     if (result === undefined) {
@@ -25,7 +31,7 @@ export function memoize<Result extends object | string | boolean | null>(
   };
 }
 
-/** Empties every cache, so that no sender or host stays in memory after a data wipe. */
-export function clearMemoizedResults(): void {
+/** Empties every cache, so that no sender, host or word of a message stays in memory after a data wipe. */
+export function clearCaches(): void {
   caches.forEach(cache => cache.clear());
 }

@@ -1,4 +1,4 @@
-import {clearMemoizedResults, memoize} from '../memoize';
+import {clearCaches, memoize} from '../memoize';
 
 test('returns the result of each key', () => {
   const getLength = memoize(key => key.length);
@@ -27,11 +27,11 @@ test('evicts a result after many other keys', () => {
   expect(createResult('a')).not.toBe(firstResult);
 });
 
-test('computes a result again after clearMemoizedResults', () => {
+test('computes a result again after clearCaches', () => {
   const createResult = memoize(key => ({key}));
   const firstResult = createResult('a');
 
-  clearMemoizedResults();
+  clearCaches();
 
   expect(createResult('a')).not.toBe(firstResult);
 });

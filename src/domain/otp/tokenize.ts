@@ -1,3 +1,4 @@
+import {createCache} from '../memoize';
 import {lexChunk} from './lexChunk';
 import type {Term} from './lexicon';
 import {createToken, type Token} from './token';
@@ -8,7 +9,7 @@ const MAX_CACHED_CHUNK_LENGTH = 24;
 const LONG_NUMBER = /\d{3}/;
 
 /** Most words recur across messages, so each is folded and looked up once. */
-const tokensByChunk = new Map<string, Token[]>();
+const tokensByChunk = createCache<Token[]>();
 
 function lexAndCacheChunk(chunk: string): Token[] {
   const tokens = lexChunk(chunk);

@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {expediteDeletions} from '../../database/cleanupRepository';
-import {clearMemoizedResults} from '../../domain/memoize';
+import {clearCaches} from '../../domain/memoize';
 import {TASK_NAMES} from '../../native/taskNames';
 import type {ClipboardService} from '../clipboard/createClipboardService';
 import type {DiagnosticsService} from '../diagnostics/createDiagnosticsService';
@@ -61,7 +61,7 @@ export function createDataReset(
     await deleteDatabase();
     await files.clearCache();
     await clipboard.reset();
-    clearMemoizedResults();
+    clearCaches();
     await diagnostics.reset();
     for (const taskName of CANCELLED_TASK_NAMES) {
       await sms.cancelTask(taskName);
