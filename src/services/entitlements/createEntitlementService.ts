@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {
   entitlementDocumentSchema,
   type EntitlementDocument,
@@ -38,15 +39,29 @@ function toServerFields({
 
 /** The copy belongs to the account, like the sign-in itself, so deleting local data must keep it. */
 export function createEntitlementService(
-  {billing, clock, network, settings, storage, work}: ServiceContext,
+  {billing, clock, logger, network, settings, storage, work}: ServiceContext,
   client: BackendClient,
 ) {
-  const {store, load, update} = createPersistedStore(storage, {
+  const persistedStore = createPersistedStore(storage, {
     key: 'account.entitlement',
     version: ENTITLEMENT_FORMAT_VERSION,
     schema: entitlementSchema,
   });
+  const {store, update} = persistedStore;
   let grantCount = 0;
+
+  /** Discards a malformed copy, which would otherwise make every later write fail. */
+  async function load(): Promise<void> {
+    try {
+      await persistedStore.load();
+    } catch (error) {
+      if (!(error instanceof SyntaxError || error instanceof z.ZodError)) {
+        throw error;
+      }
+      logger.logError('parseEntitlement', error);
+      await persistedStore.reset();
+    }
+  }
 
   /** Stores the server's answer to `startTrial` or `verifyPurchase`. */
   function saveGrant(

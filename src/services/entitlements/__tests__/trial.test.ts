@@ -139,6 +139,19 @@ describe('the trial', () => {
     expect(app.services.startup.store.getState().status).toBe('ready');
     expect(app.services.entitlements.getTier()).toBe('basic');
   });
+
+  test.each(['{', '{"version":1,"state":{"tier":7}}'])(
+    'the malformed copy %s is replaced by the server record',
+    async json => {
+      const app = await createTrialApp();
+      await app.phone.adapters.storage.setItem('account.entitlement', json);
+
+      await app.relaunch();
+      await app.advanceTime(SIGN_IN_DELAY_MS);
+
+      expect(app.services.entitlements.getTier()).toBe('trial');
+    },
+  );
 });
 
 describe('the trial offer', () => {
