@@ -52,7 +52,7 @@ function readReceipt(token: string) {
 export function createFakeBackend(clock: Clock) {
   const requests: BackendRequest[] = [];
   const forcedResponses = new Map<string, BackendResponse>();
-  const gates = new Map<string, Promise<void>>();
+  const heldCalls = new Map<string, Promise<void>>();
   let entitlement = entitlementDocumentSchema.parse({});
   let verdict = DEFAULT_VERDICT;
   let isSignInRefused = false;
@@ -103,7 +103,7 @@ export function createFakeBackend(clock: Clock) {
   const adapter: BackendAdapter = {
     async signIn() {
       signInCount += 1;
-      await gates.get('signIn');
+      await heldCalls.get('signIn');
       if (isSignInRefused) {
         throw new Error('The fake backend was told to refuse sign-in');
       }
@@ -114,7 +114,7 @@ export function createFakeBackend(clock: Clock) {
     async post(request) {
       const {functionName, body} = request;
       requests.push(request);
-      await gates.get(functionName);
+      await heldCalls.get(functionName);
       return (
         forcedResponses.get(functionName) ??
         handlers[functionName as FunctionName](body)
@@ -122,7 +122,7 @@ export function createFakeBackend(clock: Clock) {
     },
     async readEntitlement() {
       const document = entitlement;
-      await gates.get('readEntitlement');
+      await heldCalls.get('readEntitlement');
       return document;
     },
   };
@@ -154,7 +154,7 @@ export function createFakeBackend(clock: Clock) {
       operation: FunctionName | 'signIn' | 'readEntitlement',
     ): () => void {
       let releaseCalls: () => void;
-      gates.set(
+      heldCalls.set(
         operation,
         new Promise(resolve => {
           releaseCalls = resolve;

@@ -13,7 +13,7 @@ export function mergeCloudVerdict(
   text: string,
 ): Verdict {
   const maskedText = maskCodes(text, local.otpCode);
-  const unmask = (quotation: string) =>
+  const unmaskQuotation = (quotation: string) =>
     findOriginals(quotation, maskedText, text);
 
   const reasons = [...new Set(response.reasons.filter(isReasonCode))];
@@ -22,7 +22,9 @@ export function mergeCloudVerdict(
     const quotation = response.reasonEvidence[reason];
     if (quotation) {
       reasonEvidence[reason] =
-        unmask(quotation)[0] ?? local.reasonEvidence[reason] ?? quotation;
+        unmaskQuotation(quotation)[0] ??
+        local.reasonEvidence[reason] ??
+        quotation;
     }
   }
 
@@ -32,7 +34,7 @@ export function mergeCloudVerdict(
     riskScore: response.riskScore,
     reasons,
     reasonEvidence,
-    riskyLinks: [...new Set(response.riskyLinks.flatMap(unmask))],
+    riskyLinks: [...new Set(response.riskyLinks.flatMap(unmaskQuotation))],
     otpCode: local.otpCode,
     otpExpirySeconds: local.otpExpirySeconds,
     otpPurpose: hasCode ? (response.otpPurpose ?? 'unknown') : null,

@@ -142,9 +142,13 @@ async function checkSummaries({app, messages}: FinalState): Promise<void> {
       const expected = threads
         .filter(thread => thread.archived === (folder === 'archived'))
         .flatMap(({id}) => {
-          const own = messages.filter(message => message.threadId === id);
-          const unreadCount = own.filter(message => !message.read).length;
-          const message = findTabMessage(own, tab);
+          const threadMessages = messages.filter(
+            message => message.threadId === id,
+          );
+          const unreadCount = threadMessages.filter(
+            message => !message.read,
+          ).length;
+          const message = findTabMessage(threadMessages, tab);
           return message ? `${id} ${message.id} ${unreadCount}` : [];
         });
       const listed = (await listSummaries(app, tab, folder)).map(

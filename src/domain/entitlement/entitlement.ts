@@ -5,7 +5,7 @@ export type Tier = (typeof TIERS)[number];
 
 export const PROVISIONAL_DURATION_MS = 72 * millisecondsInHour;
 
-export interface EntitlementSnapshot {
+export interface TierState {
   /** The tier that the server last reported. */
   tier: Tier;
   expiresAt: number | null;
@@ -13,22 +13,22 @@ export interface EntitlementSnapshot {
   pendingPurchase: {purchasedAt: number} | null;
 }
 
-export function isPaidTier(tier: Tier): boolean {
+export function hasProFeatures(tier: Tier): boolean {
   return tier === 'trial' || tier === 'pro';
 }
 
 /** Returns the tier that the server would authorize at `now`. */
 export function getVerifiedTier(
-  {tier, expiresAt}: EntitlementSnapshot,
+  {tier, expiresAt}: TierState,
   now: number,
 ): Tier {
   const hasEnded = expiresAt === null || expiresAt <= now;
-  return isPaidTier(tier) && hasEnded ? 'expired' : tier;
+  return hasProFeatures(tier) && hasEnded ? 'expired' : tier;
 }
 
 /** Returns when provisional Pro ends, or null when it is not in effect at `now`. */
 export function getProvisionalEnd(
-  {pendingPurchase}: EntitlementSnapshot,
+  {pendingPurchase}: TierState,
   now: number,
 ): number | null {
   if (pendingPurchase === null) {
@@ -38,12 +38,9 @@ export function getProvisionalEnd(
   return now < endTime ? endTime : null;
 }
 
-export function getEffectiveTier(
-  snapshot: EntitlementSnapshot,
-  now: number,
-): Tier {
-  return getProvisionalEnd(snapshot, now) === null
-    ? getVerifiedTier(snapshot, now)
+export function getEffectiveTier(state: TierState, now: number): Tier {
+  return getProvisionalEnd(state, now) === null
+    ? getVerifiedTier(state, now)
     : 'pro';
 }
 

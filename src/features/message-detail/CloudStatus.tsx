@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   getVerifiedTier,
-  isPaidTier,
+  hasProFeatures,
 } from '../../domain/entitlement/entitlement';
 import type {Message} from '../../domain/message';
 import {isTooLongToCheck} from '../../services/cloud/buildCheckRequest';
@@ -39,7 +39,7 @@ export function CloudStatus({message}: {message: Message}) {
     );
   }
   if (cloudState === 'queued') {
-    const isVerified = isPaidTier(getVerifiedTier(entitlement, now));
+    const isVerified = hasProFeatures(getVerifiedTier(entitlement, now));
     const onlineReason = isVerified ? 'queued' : 'awaitingPurchase';
     return (
       <Banner

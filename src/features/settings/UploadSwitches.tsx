@@ -3,7 +3,7 @@ import Bug from 'lucide-react-native/icons/bug';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
-import {isPaidTier} from '../../domain/entitlement/entitlement';
+import {hasProFeatures} from '../../domain/entitlement/entitlement';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
 import {useServices} from '../common/ServicesContext';
@@ -47,7 +47,7 @@ export function UploadSwitches() {
 
   return (
     <RowGroup>
-      {isPaidTier(tier) ? (
+      {hasProFeatures(tier) ? (
         <ListRow {...getSwitchProps('cloudEnabled')} />
       ) : (
         <ListRow

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {isPaidTier} from '../../domain/entitlement/entitlement';
+import {hasProFeatures} from '../../domain/entitlement/entitlement';
 import type {ScreenProps} from '../../navigation/routes';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
@@ -27,7 +27,7 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
   const isOnline = useIsOnline();
   const {entitlement, now, tier, isCloudOn} = useEntitlement();
   const [hasCloudConsent, setHasCloudConsent] = useState(true);
-  const isPaid = isPaidTier(tier);
+  const isPaid = hasProFeatures(tier);
   const cloudEnabled = isPaid ? isCloudOn : hasCloudConsent;
   const {offer, runningAction, notice, runAction} = usePaywallActions({
     cloudEnabled,

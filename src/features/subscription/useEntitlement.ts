@@ -2,7 +2,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {useStore} from 'zustand';
 import {
   getEffectiveTier,
-  isPaidTier,
+  hasProFeatures,
 } from '../../domain/entitlement/entitlement';
 import {useServices} from '../common/ServicesContext';
 import {useNow} from '../common/useNow';
@@ -14,5 +14,10 @@ export function useEntitlement() {
   const cloudEnabled = useSettings(settings => settings.cloudEnabled);
   const now = useNow(millisecondsInMinute);
   const tier = getEffectiveTier(entitlement, now);
-  return {entitlement, now, tier, isCloudOn: cloudEnabled && isPaidTier(tier)};
+  return {
+    entitlement,
+    now,
+    tier,
+    isCloudOn: cloudEnabled && hasProFeatures(tier),
+  };
 }

@@ -21,7 +21,7 @@ export function createFirebaseBackend(
     validateStatus: null,
   });
 
-  function requireUser(): User {
+  function getSignedInUser(): User {
     if (auth.currentUser === null) {
       throw new Error('The backend adapter requires a completed signIn');
     }
@@ -36,7 +36,8 @@ export function createFirebaseBackend(
         return user.uid;
       }),
 
-    getIdToken: async shouldRefresh => requireUser().getIdToken(shouldRefresh),
+    getIdToken: async shouldRefresh =>
+      getSignedInUser().getIdToken(shouldRefresh),
 
     async post({functionName, idToken, body, signal}) {
       const {status, data} = await http.post<unknown>(functionName, body, {
@@ -48,7 +49,7 @@ export function createFirebaseBackend(
 
     async readEntitlement() {
       const snapshot = await getDoc(
-        doc(firestore, ENTITLEMENTS_COLLECTION, requireUser().uid),
+        doc(firestore, ENTITLEMENTS_COLLECTION, getSignedInUser().uid),
       );
       return snapshot.data() ?? null;
     },

@@ -24,14 +24,14 @@ export function createClipboardService({
   }
 
   /** The code is never persisted, so after a restart only its shape identifies it. */
-  async function holdsCopiedCode(): Promise<boolean> {
+  async function isCopiedCodeOnClipboard(): Promise<boolean> {
     const clip = await clipboard.getString();
     return copiedCode === null ? CODE_SHAPE.test(clip) : clip === copiedCode;
   }
 
   /** In the background Android hides the clip, so a newer one cannot be spared. */
   async function clearCopiedCode(): Promise<void> {
-    if (!lifecycle.isForeground() || (await holdsCopiedCode())) {
+    if (!lifecycle.isForeground() || (await isCopiedCodeOnClipboard())) {
       clipboard.setString('');
     }
     await cancelClear();
@@ -58,7 +58,7 @@ export function createClipboardService({
 
     /** Forgets the code that this process copied, and removes it if it is still the clip. */
     async reset(): Promise<void> {
-      if (copiedCode !== null && (await holdsCopiedCode())) {
+      if (copiedCode !== null && (await isCopiedCodeOnClipboard())) {
         clipboard.setString('');
       }
       copiedCode = null;

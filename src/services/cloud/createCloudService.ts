@@ -14,7 +14,7 @@ import {
 } from '../../domain/api/classifyMessage';
 import {
   getVerifiedTier,
-  isPaidTier,
+  hasProFeatures,
 } from '../../domain/entitlement/entitlement';
 import {mergeCloudVerdict} from '../../domain/mergeCloudVerdict';
 import type {Message} from '../../domain/message';
@@ -53,7 +53,7 @@ export function createCloudService(
       return false;
     }
     await entitlements.load();
-    return isPaidTier(entitlements.getTier());
+    return hasProFeatures(entitlements.getTier());
   }
 
   /** Empties the queue when the tier or the switch no longer allows checks. */
@@ -67,7 +67,7 @@ export function createCloudService(
   async function getNextJob(): Promise<CloudJob | null> {
     await cancelDisallowedJobs();
     const tier = getVerifiedTier(entitlements.store.getState(), clock.now());
-    return isPaidTier(tier) ? getNextCloudJob(database) : null;
+    return hasProFeatures(tier) ? getNextCloudJob(database) : null;
   }
 
   async function requestVerdict(message: Message, signal: AbortSignal) {

@@ -6,7 +6,7 @@ import {
 import {
   getEffectiveTier,
   getVerifiedTier,
-  isPaidTier,
+  hasProFeatures,
 } from '../../domain/entitlement/entitlement';
 import {hasErrorCode} from '../backend/BackendError';
 import type {BackendClient} from '../backend/createBackendClient';
@@ -92,12 +92,14 @@ export function createEntitlementService(
     const entitlement = {...store.getState(), ...fields};
     const isConfirmed =
       entitlement.verification === 'unverified' &&
-      isPaidTier(getVerifiedTier(entitlement, clock.now()));
+      hasProFeatures(getVerifiedTier(entitlement, clock.now()));
     await update(isConfirmed ? {...fields, verification: 'verified'} : fields);
   }
 
   /** Call before requesting a paid tier, which would otherwise resume checks under an earlier consent. */
-  async function saveRefusal({cloudEnabled}: CloudConsent): Promise<void> {
+  async function saveDeclinedConsent({
+    cloudEnabled,
+  }: CloudConsent): Promise<void> {
     if (!cloudEnabled) {
       await settings.update({cloudEnabled});
     }
@@ -108,7 +110,7 @@ export function createEntitlementService(
     load,
     update,
     saveGrant,
-    saveRefusal,
+    saveDeclinedConsent,
     refresh,
     startRefresh: () => work.start('refreshEntitlement', refresh),
     getTier: () => getEffectiveTier(store.getState(), clock.now()),
@@ -116,7 +118,7 @@ export function createEntitlementService(
     /** Resolves to false when the account has already used its trial. */
     async startTrial(consent: CloudConsent): Promise<boolean> {
       const signal = work.getSignal();
-      await saveRefusal(consent);
+      await saveDeclinedConsent(consent);
       await billing.startTrial();
       try {
         await saveGrant(

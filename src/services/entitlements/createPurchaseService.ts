@@ -109,7 +109,7 @@ export function createPurchaseService(
   }
 
   /** Moves a known receipt back to this account, in case another one has restored it. */
-  async function verifyAgain(token: string, signal: AbortSignal) {
+  async function reverifyReceipt(token: string, signal: AbortSignal) {
     const document = await verifyReceipt(token, signal);
     await (document === null
       ? entitlements.update({verification: 'failed'})
@@ -122,13 +122,13 @@ export function createPurchaseService(
     consent: CloudConsent,
   ): Promise<boolean> {
     const signal = work.getSignal();
-    await entitlements.saveRefusal(consent);
+    await entitlements.saveDeclinedConsent(consent);
     const purchase = await requestPurchase();
     if (purchase === null) {
       return false;
     }
     await (store.getState().settledReceipt?.token === purchase.token
-      ? verifyAgain(purchase.token, signal)
+      ? reverifyReceipt(purchase.token, signal)
       : recordPurchase(purchase));
     if (!signal.aborted) {
       await settings.update(consent);

@@ -1,5 +1,5 @@
 import type {Message} from '../../domain/message';
-import {getChannel} from '../notifications/buildNotification';
+import {getChannel} from '../notifications/buildNotificationRequest';
 import {groupBy} from './groupBy';
 
 /** A journal entry with the visible messages that match it. */

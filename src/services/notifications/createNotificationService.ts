@@ -5,7 +5,7 @@ import type {Message} from '../../domain/message';
 import type {NotificationChannel} from '../../native/NativeTextwardSms';
 import type {ServiceContext} from '../serviceContext';
 import type {Settings} from '../settings/settingsSchema';
-import {buildNotification, getChannel} from './buildNotification';
+import {buildNotificationRequest, getChannel} from './buildNotificationRequest';
 
 export type NotificationService = ReturnType<typeof createNotificationService>;
 
@@ -46,7 +46,7 @@ export function createNotificationService({
     if (!message || message.read || isOnScreen(threadId)) {
       return;
     }
-    const request = buildNotification({
+    const request = buildNotificationRequest({
       thread,
       message,
       unreadMessages,

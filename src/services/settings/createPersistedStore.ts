@@ -30,7 +30,7 @@ export function createPersistedStore<State extends object>(
   const mutex = new Mutex();
   let isLoaded = false;
 
-  async function loadOnce() {
+  async function loadState() {
     if (isLoaded) {
       return;
     }
@@ -47,10 +47,10 @@ export function createPersistedStore<State extends object>(
 
   return {
     store,
-    load: () => mutex.runExclusive(loadOnce),
+    load: () => mutex.runExclusive(loadState),
     update: changes =>
       mutex.runExclusive(async () => {
-        await loadOnce();
+        await loadState();
         const state = {...store.getState(), ...changes};
         await storage.setItem(key, JSON.stringify({version, state}));
         store.setState(state);

@@ -121,7 +121,7 @@ export function createIngestion(context: ServiceContext) {
   const clearAddressCache = () => normalizedAddresses.clear();
   device.store.subscribe(clearAddressCache);
 
-  function normalizeOnce(address: string): string {
+  function getNormalizedAddress(address: string): string {
     let normalized = normalizedAddresses.get(address);
     if (normalized === undefined) {
       normalized = normalizeAddress(
@@ -137,7 +137,7 @@ export function createIngestion(context: ServiceContext) {
     if (participants.length < 2) {
       return [];
     }
-    const members = [...new Set(participants.map(normalizeOnce))].sort();
+    const members = [...new Set(participants.map(getNormalizedAddress))].sort();
     return members.length < 2 ? [] : members;
   }
 
@@ -150,12 +150,12 @@ export function createIngestion(context: ServiceContext) {
     }
     const classifyMessage = await createLocalClassifier(
       context,
-      sources.map(({content}) => normalizeOnce(content.address ?? '')),
+      sources.map(({content}) => getNormalizedAddress(content.address ?? '')),
     );
     return sources.map(({header, content, isStored}) => {
       const address = content.address ?? '';
       const body = getStorableBody(content.body);
-      const normalizedAddress = normalizeOnce(address);
+      const normalizedAddress = getNormalizedAddress(address);
       const participants = getGroupMembers(content.participants);
       const direction = getDirection(header);
       return {

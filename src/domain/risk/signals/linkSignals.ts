@@ -22,7 +22,7 @@ const LOOKALIKE_SCORE: Score = {reason: 'lookalike_link', points: 40};
 const APP_DOWNLOAD_SCORE: Score = {reason: 'app_download', points: 40};
 const DISGUISE_SCORE: Score = {reason: 'disguised_link', points: 30};
 const HIGH_ABUSE_SCORE: Score = {reason: 'risky_domain', points: 30};
-const THROWAWAY_SCORE: Score = {reason: 'risky_domain', points: 15};
+const DISPOSABLE_SCORE: Score = {reason: 'risky_domain', points: 15};
 const CHAT_SCORE: Score = {reason: 'chat_link', points: 20};
 
 const PRETEXT_OR_BRAND_REASONS: ReasonCode[] = [
@@ -83,7 +83,7 @@ export function detectDisguisedLink(analysis: MessageAnalysis): Finding[] {
 }
 
 /** Cheap domains and chat links are common in honest messages, so they count only in context. */
-export function detectThrowawayLink(
+export function detectDisposableLink(
   analysis: MessageAnalysis,
   context: SignalContext,
 ): Finding[] {
@@ -100,10 +100,10 @@ export function detectThrowawayLink(
     if (link.hostClass === 'chat') {
       return hasOffer ? CHAT_SCORE : undefined;
     }
-    const isThrowaway =
+    const isDisposable =
       (link.hostClass === 'lowCost' && hasPretext) ||
       (isBulkMessage && isCampaignLink(link));
-    return isThrowaway ? THROWAWAY_SCORE : undefined;
+    return isDisposable ? DISPOSABLE_SCORE : undefined;
   });
 }
 

@@ -8,7 +8,7 @@ import {
   detectDeceptiveHost,
   detectDisguisedLink,
   detectHiddenDestination,
-  detectThrowawayLink,
+  detectDisposableLink,
 } from './linkSignals';
 import {detectLookalikeSender} from './lookalikeSenderSignal';
 import {detectPaymentRequest, detectUrgency} from './pressureSignals';
@@ -39,7 +39,7 @@ const RISK_SIGNALS: readonly RiskSignal[] = [
   detectPretext,
   detectDetailsRequest,
   detectNewNumber,
-  detectThrowawayLink,
+  detectDisposableLink,
   detectCallback,
   detectStrangerLink,
 ];
@@ -51,7 +51,7 @@ const LINK_SIGNALS = new Set([
   detectAppDownload,
   detectDisguisedLink,
   detectBrandMismatch,
-  detectThrowawayLink,
+  detectDisposableLink,
   detectStrangerLink,
 ]);
 

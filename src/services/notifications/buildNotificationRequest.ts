@@ -74,7 +74,7 @@ function getSubtitle({displayedCategory, otpPurpose}: Message): string {
     : category;
 }
 
-export function buildNotification(
+export function buildNotificationRequest(
   input: NotificationInput,
 ): NotificationRequest {
   const {thread, message, regionCode} = input;
