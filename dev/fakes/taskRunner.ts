@@ -11,7 +11,6 @@ const TASK_TIMEOUT_MS = 7000;
 /** Runs headless tasks as Kotlin does: a rejection or a timeout never reaches the caller. */
 export function createTaskRunner({clock}: FakeContext, logger: Logger) {
   let taskTable: TaskTable | null = null;
-  const startedTasks: {taskName: string; data: TaskData}[] = [];
 
   async function runTask(taskName: string, data: TaskData = {}): Promise<void> {
     if (!taskTable) {
@@ -21,7 +20,6 @@ export function createTaskRunner({clock}: FakeContext, logger: Logger) {
     if (!task) {
       throw new Error(`No headless task is registered as ${taskName}`);
     }
-    startedTasks.push({taskName, data});
     await new Promise<void>(resolve => {
       const cancelTimeout = clock.setTimer(resolve, TASK_TIMEOUT_MS);
       task(data)
@@ -40,6 +38,5 @@ export function createTaskRunner({clock}: FakeContext, logger: Logger) {
       taskTable = table;
     },
     hasTasks: () => taskTable !== null,
-    getStartedTasks: () => [...startedTasks],
   };
 }

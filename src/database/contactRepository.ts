@@ -8,8 +8,11 @@ import {
   toJsonList,
 } from './statements';
 
-const SELECT_CONTACTS = `SELECT contact_id AS contactId, name, photo_uri AS photoUri,
-  normalized_address AS normalizedAddress FROM contacts`;
+/** The fields of `Contact`, for a query that aliases `contacts` as `c`. */
+export const CONTACT_COLUMNS = `c.contact_id AS contactId, c.name, c.photo_uri AS photoUri,
+  c.normalized_address AS normalizedAddress`;
+
+const SELECT_CONTACTS = `SELECT ${CONTACT_COLUMNS} FROM contacts c`;
 
 export function listContacts(database: Database): Promise<Contact[]> {
   return database.query<Contact>(SELECT_CONTACTS);

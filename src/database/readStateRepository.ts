@@ -3,7 +3,7 @@ import type {StoreKey} from '../native/NativeTextwardSms';
 import type {Database} from './createDatabase';
 import {createStatement, IN_LIST, toJsonList} from './statements';
 
-/** A local change that the system store has yet to receive. `key` fields address the store row. */
+/** A local change that the system store has yet to receive. The `StoreKey` fields identify the store row. */
 export interface PendingWrite extends StoreKey {
   messageId: number;
   threadId: string;

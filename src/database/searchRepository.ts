@@ -1,4 +1,5 @@
 import type {Contact, ThreadSummary} from '../domain/thread';
+import {CONTACT_COLUMNS} from './contactRepository';
 import type {Database} from './createDatabase';
 import {selectMessagePage} from './messageRepository';
 import {MESSAGE_COLUMNS} from './messageRows';
@@ -73,8 +74,7 @@ export function searchContacts(
   {terms, digits}: SenderQuery,
 ): Promise<Contact[]> {
   return database.query<Contact>(
-    `SELECT c.contact_id AS contactId, c.name, c.photo_uri AS photoUri,
-       c.normalized_address AS normalizedAddress
+    `SELECT ${CONTACT_COLUMNS}
      FROM contacts c LEFT JOIN threads t ON t.id = c.normalized_address
      WHERE (${buildTermsCondition('c.search_text', terms) || 'TRUE'})
        OR instr(c.normalized_address, ?)

@@ -1,7 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Adapters} from '../../../src/native/adapters';
 
-export type CallScheduler = ReturnType<typeof createCallScheduler>;
 export type CallOrder = 'oldestFirst' | 'newestFirst';
 
 /** A call that is paused either before it takes effect or before its result is returned. */

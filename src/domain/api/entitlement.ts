@@ -1,8 +1,9 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {z} from 'zod';
 import {MAX_RECEIPT_LENGTH} from './limits';
 
 export const ENTITLEMENTS_COLLECTION = 'entitlements';
-export const TRIAL_DURATION_MS = 14 * 24 * 60 * 60 * 1000;
+export const TRIAL_DURATION_MS = 14 * millisecondsInDay;
 
 /**
  * `entitlements/{uid}`, and the response of `startTrial` and `verifyPurchase`.

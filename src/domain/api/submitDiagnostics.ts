@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {TIERS} from '../entitlement/entitlement';
 import {MAX_STACK_FRAME_COUNT} from './limits';
 
 // No field here accepts free text, so a diagnostic cannot carry a message.
@@ -35,7 +36,7 @@ const countSchema = z.int().nonnegative();
 const usageSchema = z.object({
   kind: z.literal('usage'),
   appVersion: appVersionSchema,
-  tier: z.enum(['basic', 'trial', 'pro', 'expired']),
+  tier: z.enum(TIERS),
   counts: z.partialRecord(z.enum(USAGE_COUNTERS), countSchema),
 });
 

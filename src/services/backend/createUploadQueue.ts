@@ -3,8 +3,6 @@ import type {TaskName} from '../../native/taskNames';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
 import type {ServiceContext} from '../serviceContext';
 
-export type UploadQueue = ReturnType<typeof createUploadQueue>;
-
 interface UploadQueueOptions<Job> {
   /** The headless task that calls `processJobs`. */
   taskName: TaskName;

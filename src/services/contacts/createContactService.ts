@@ -99,10 +99,5 @@ export function createContactService({
 
     openNewContactForm: (normalizedAddress: string) =>
       contacts.openNewContactForm(normalizedAddress),
-
-    async getContact(normalizedAddress: string): Promise<Contact | null> {
-      const [contact] = await findContacts(database, [normalizedAddress]);
-      return contact ?? null;
-    },
   };
 }

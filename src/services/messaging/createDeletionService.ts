@@ -13,8 +13,6 @@ import type {StoreWriter} from '../sync/createStoreWriter';
 import {MessagingError} from './MessagingError';
 import {requireRole} from './requireRole';
 
-export type DeletionService = ReturnType<typeof createDeletionService>;
-
 export interface ThreadSelection extends MessageSelection {
   /** Whether the threads also hold messages that the tab does not list. */
   exceedsTab: boolean;

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {
   getMessage,
   listCodes,
@@ -10,9 +11,7 @@ import type {Message} from '../../domain/message';
 import type {Category} from '../../domain/verdict';
 import type {ServiceContext} from '../serviceContext';
 
-export type MessageService = ReturnType<typeof createMessageService>;
-
-export const CODE_HISTORY_MS = 24 * 60 * 60_000;
+export const CODE_HISTORY_MS = millisecondsInDay;
 
 export function createMessageService({clock, database, links}: ServiceContext) {
   return {

@@ -10,8 +10,6 @@ import {getSearchTerms} from '../../domain/text/searchTerms';
 import type {ThreadSummary} from '../../domain/thread';
 import type {ServiceContext} from '../serviceContext';
 
-export type SearchService = ReturnType<typeof createSearchService>;
-
 const NUMBER_PUNCTUATION = /[()+./-]/g;
 
 /** Zeros that may be a trunk or international prefix: at least four digits follow them. */

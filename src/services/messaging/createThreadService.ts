@@ -17,8 +17,6 @@ import type {NotificationService} from '../notifications/createNotificationServi
 import type {ServiceContext} from '../serviceContext';
 import type {StoreWriter} from '../sync/createStoreWriter';
 
-export type ThreadService = ReturnType<typeof createThreadService>;
-
 export function createThreadService(
   {database, work}: ServiceContext,
   notifications: NotificationService,
