@@ -57,6 +57,7 @@ module.exports = {
         '@shopify/flash-list/jestSetup',
         '<rootDir>/jest.setup.js',
       ],
+      setupFilesAfterEnv: ['<rootDir>/jest.setupAfterEnv.js'],
     },
   ],
 };

@@ -1,13 +1,18 @@
 const reanimatedResolver = require('react-native-reanimated/jest/resolver');
 
 /**
- * Resolves gesture-handler to its source, as Metro does. The worklets plugin
- * does not recognize the gesture callbacks in its CommonJS build.
+ * Packages that resolve to their source, as they do in Metro. In their CommonJS builds the
+ * worklets plugin misses gesture callbacks, and worklets capture all of `react-native`.
  */
+const SOURCE_PACKAGES = [
+  'react-native-gesture-handler',
+  '@gorhom/bottom-sheet',
+];
+
 module.exports = (request, options) =>
   reanimatedResolver(
     request,
-    request.startsWith('react-native-gesture-handler')
+    SOURCE_PACKAGES.some(name => request.startsWith(name))
       ? {
           ...options,
           packageFilter: manifest => ({

@@ -1,6 +1,5 @@
 import {StackActions} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {setTimeout} from 'node:timers/promises';
 import type {Role} from 'react-native';
 import {App} from '../../src/App';
 import {navigationRef} from '../../src/navigation/navigationRef';
@@ -17,7 +16,7 @@ export async function performAction(action: () => unknown): Promise<void> {
     await action();
   });
   // React Query notifies its observers from a zero-delay timer.
-  await act(() => setTimeout(0));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Renders the UI of `app`. Use it to arrange the phone before a cold start. */
