@@ -10,7 +10,7 @@ import {Avatar} from '../../shared/components/Avatar';
 
 interface SenderAvatarProps {
   thread: Pick<Thread, 'id' | 'displayName' | 'photoUri' | 'participants'>;
-  /** The category of the message shown beside it. It colours a sender who is not a contact. */
+  /** The category of the message shown beside it. A warning category colours a sender who is not a contact. */
   category?: Category;
   size?: number;
 }
@@ -37,7 +37,11 @@ export function SenderAvatar({thread, category, size}: SenderAvatarProps) {
     <Avatar
       name={id}
       icon={getSenderIcon(id, category)}
-      tone={category ?? 'primary'}
+      tone={
+        category === 'suspicious' || category === 'review'
+          ? category
+          : undefined
+      }
       size={size}
     />
   );

@@ -1,31 +1,78 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
-import {useMemo} from 'react';
-import type {Page} from '../../database/paging';
+import {useEffect, useId, useMemo, useState} from 'react';
+import {PAGE_SIZE, type Page} from '../../database/paging';
+
+/** The number of pages on each side of the visible page that a refetch reads. */
+const REFETCH_RADIUS = 1;
+
+interface PageRequest<PageCursor> {
+  index: number;
+  cursor: PageCursor | null;
+}
+
+interface LoadedPage<Item, PageCursor> extends Page<Item, PageCursor> {
+  /** True when a refetch skipped the page. */
+  isStale?: boolean;
+}
+
+function isNearPage(index: number, visiblePageIndex: number): boolean {
+  return Math.abs(index - visiblePageIndex) <= REFETCH_RADIUS;
+}
 
 /**
  * Reads a keyset-paged list. `fetchPage` receives null for the first page. When
  * `queryKey` changes, the previous items stay until the new ones load.
+ *
+ * A refetch reads only the pages near the index last passed to `setVisibleIndex`, so its
+ * cost does not grow with scrolling. The other pages are read when that index nears them.
  */
 export function usePagedQuery<Item, PageCursor>(
   queryKey: QueryKey,
   fetchPage: (cursor: PageCursor | null) => Promise<Page<Item, PageCursor>>,
 ) {
+  type ListPage = LoadedPage<Item, PageCursor>;
+  // Two lists with the same `queryKey` have different visible pages, so they share no cache.
+  const listId = useId();
+  const [visiblePageIndex, setVisiblePageIndex] = useState(0);
+
   const {data, status, isRefetching, hasNextPage, fetchNextPage, refetch} =
     useInfiniteQuery({
-      queryKey,
-      queryFn: ({pageParam}) => fetchPage(pageParam as PageCursor | null),
-      initialPageParam: null as PageCursor | null,
-      getNextPageParam: page => page.nextCursor,
+      queryKey: [...queryKey, listId],
+      queryFn: (context): ListPage | Promise<ListPage> => {
+        const {index, cursor} = context.pageParam as PageRequest<PageCursor>;
+        const cachedPage = context.client.getQueryData<InfiniteData<ListPage>>(
+          context.queryKey,
+        )?.pages[index];
+        return cachedPage && !isNearPage(index, visiblePageIndex)
+          ? {...cachedPage, isStale: true}
+          : fetchPage(cursor);
+      },
+      initialPageParam: {index: 0, cursor: null} as PageRequest<PageCursor>,
+      getNextPageParam: ({nextCursor}, pages) =>
+        nextCursor === null ? null : {index: pages.length, cursor: nextCursor},
       placeholderData: keepPreviousData,
     });
   const items = useMemo(
     () => data?.pages.flatMap(page => page.items) ?? [],
     [data],
   );
+
+  const needsRefetch =
+    status === 'success' &&
+    !isRefetching &&
+    data.pages.some(
+      (page, index) => page.isStale && isNearPage(index, visiblePageIndex),
+    );
+  useEffect(() => {
+    if (needsRefetch) {
+      void refetch({cancelRefetch: false});
+    }
+  }, [data, needsRefetch, refetch]);
 
   // A query has one fetch at a time: cancelling a refetch would leave the loaded pages stale.
   async function fetchNextPageAfterRefetch() {
@@ -45,5 +92,8 @@ export function usePagedQuery<Item, PageCursor>(
         void fetchNextPageAfterRefetch();
       }
     },
+    /** Call on scroll with the index in `items` of a visible item. A negative index counts as 0. */
+    setVisibleIndex: (index: number) =>
+      setVisiblePageIndex(Math.floor(Math.max(index, 0) / PAGE_SIZE)),
   };
 }

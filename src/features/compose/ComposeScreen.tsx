@@ -12,6 +12,7 @@ import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
 import {ComposeBar} from './ComposeBar';
 import {DiscardGuard} from './DiscardGuard';
+import {RecipientHistory} from './RecipientHistory';
 import {RecipientSuggestions} from './RecipientSuggestions';
 import {SelectedRecipient} from './SelectedRecipient';
 import {useComposeDraft} from './useComposeDraft';
@@ -122,6 +123,7 @@ export function ComposeScreen({navigation, route}: ScreenProps<'Compose'>) {
           />
         </>
       )}
+      {threadId !== null && <RecipientHistory threadId={threadId} />}
       <DiscardGuard hasUnsavedText={!isSaved && body.trim() !== ''} />
     </Screen>
   );

@@ -35,7 +35,11 @@ export function SelectedRecipient({address, onClear}: SelectedRecipientProps) {
 }
 
 const styles = StyleSheet.create({
-  field: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  field: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -65,6 +65,7 @@ export function Bubble({
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     bubble: {
+      flexShrink: 1,
       maxWidth: '84%',
       borderRadius: BUBBLE_RADIUS,
       borderWidth: 1,

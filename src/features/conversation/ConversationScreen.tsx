@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../domain/thread';
@@ -7,7 +6,7 @@ import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
-import {useServices} from '../common/ServicesContext';
+import {useThread} from '../common/useThread';
 import {ConversationFooter} from './ConversationFooter';
 import {ConversationHeader} from './ConversationHeader';
 import {EmptyConversation} from './EmptyConversation';
@@ -20,12 +19,8 @@ export function ConversationScreen({
   route,
 }: ScreenProps<'Conversation'>) {
   const {t} = useTranslation();
-  const {threads} = useServices();
   const {threadId, messageId} = route.params;
-  const query = useQuery({
-    queryKey: ['thread', threadId],
-    queryFn: () => threads.getThread(threadId),
-  });
+  const query = useThread(threadId);
 
   if (query.data) {
     return (

@@ -1,17 +1,14 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {Message} from '../../domain/message';
 import {AppText} from '../../shared/components/AppText';
-import {Button} from '../../shared/components/Button';
 import {CategoryChip} from '../../shared/components/CategoryChip';
 import {IconText} from '../../shared/components/IconText';
 import {formatClockTime} from '../../shared/format/time';
 import {spacing} from '../../shared/theme/tokens';
-import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
-import {useExclusiveAction} from '../compose/useExclusiveAction';
 import {DELIVERY_ICONS, getDeliveryStatus} from './deliveryStatus';
+import {RetryButton} from './RetryButton';
 
 interface MessageFooterProps {
   message: Message;
@@ -64,26 +61,8 @@ export function MessageFooter({message, onOpenDetail}: MessageFooterProps) {
           {time}
         </AppText>
       </Pressable>
-      {isFailed && !message.isMms && (
-        <RetryButton key={message.id} message={message} />
-      )}
+      {isFailed && <RetryButton key={message.id} message={message} />}
     </View>
-  );
-}
-
-function RetryButton({message}: {message: Message}) {
-  const {t} = useTranslation();
-  const {sending} = useServices();
-  const {isRunning, run} = useExclusiveAction();
-  return (
-    <Button
-      variant="text"
-      icon={RotateCw}
-      label={t('conversation.retry')}
-      aria-label={t('conversation.retrySend')}
-      isBusy={isRunning}
-      onPress={() => run('retrySend', () => sending.retrySend(message))}
-    />
   );
 }
 

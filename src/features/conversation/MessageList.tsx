@@ -11,16 +11,18 @@ import {
   View,
   type LayoutChangeEvent,
   type NativeScrollEvent,
+  type NativeSyntheticEvent,
 } from 'react-native';
 import type {Cursor} from '../../database/paging';
+import type {Message} from '../../domain/message';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
 import {formatDayLabel} from '../../shared/format/time';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useNow} from '../common/useNow';
-import type {MessageRowData} from './buildMessageRows';
 import {EmptyConversation} from './EmptyConversation';
+import {getRowLayout} from './getRowLayout';
 import {JumpToNewestButton} from './JumpToNewestButton';
 import {MessageRow} from './MessageRow';
 import {useLinkOpener} from './useLinkOpener';
@@ -42,7 +44,7 @@ interface MessageListProps {
   targetMessageId?: string;
   /** Called in place of scrolling when the newest message is not loaded. */
   onReopenAtEnd: () => void;
-  ref: Ref<MessageListHandle>;
+  ref?: Ref<MessageListHandle>;
 }
 
 interface LoadedMessageListProps extends Omit<
@@ -54,11 +56,11 @@ interface LoadedMessageListProps extends Omit<
 
 /** Returns undefined for the newest message, where the list opens anyway and needs no highlight. */
 function findTargetIndex(
-  rows: MessageRowData[],
+  messages: Message[],
   messageId?: string,
 ): number | undefined {
-  const index = rows.findIndex(row => row.message.id === messageId);
-  return index >= 0 && index < rows.length - 1 ? index : undefined;
+  const index = messages.findIndex(message => message.id === messageId);
+  return index >= 0 && index < messages.length - 1 ? index : undefined;
 }
 
 function isNearEnd(event: NativeScrollEvent): boolean {
@@ -76,14 +78,20 @@ export function MessageList({threadId, anchor, ...props}: MessageListProps) {
   if (messages.isError) {
     return <ErrorState onRetry={messages.retry} />;
   }
-  if (messages.rows.length === 0) {
+  if (messages.items.length === 0) {
     return <EmptyConversation />;
   }
   return <LoadedMessageList {...props} messages={messages} />;
 }
 
 function LoadedMessageList({
-  messages: {rows, hasNewerPage, loadOlderPage, loadNewerPage},
+  messages: {
+    items,
+    hasNewerPage,
+    loadOlderPage,
+    loadNewerPage,
+    setVisibleIndex,
+  },
   isGroup,
   targetMessageId,
   onReopenAtEnd,
@@ -92,10 +100,12 @@ function LoadedMessageList({
   const {clock} = useServices();
   const now = useNow(DAY_LABEL_INTERVAL_MS);
   const {openLink, linkDialog} = useLinkOpener();
-  const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const listRef = useRef<FlashListRef<Message>>(null);
   const heightRef = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const [initialIndex] = useState(() => findTargetIndex(rows, targetMessageId));
+  const [initialIndex] = useState(() =>
+    findTargetIndex(items, targetMessageId),
+  );
   const [isHighlighting, setIsHighlighting] = useState(
     initialIndex !== undefined,
   );
@@ -123,32 +133,40 @@ function LoadedMessageList({
     heightRef.current = height;
   }
 
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsAtEnd(isNearEnd(event.nativeEvent));
+    setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0);
+  }
+
+  function renderRow(message: Message, index: number) {
+    const {startsDay, joinsPrevious, joinsNext} = getRowLayout(
+      items[index - 1],
+      message,
+      items[index + 1],
+    );
+    return (
+      <MessageRow
+        message={message}
+        dayLabel={startsDay ? formatDayLabel(message.timestamp, now) : null}
+        joinsPrevious={joinsPrevious}
+        joinsNext={joinsNext}
+        isGroup={isGroup}
+        isHighlighted={isHighlighting && message.id === targetMessageId}
+        onOpenLink={openLink}
+      />
+    );
+  }
+
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
-        data={rows}
-        keyExtractor={row => row.message.id}
-        getItemType={({message}) =>
+        data={items}
+        keyExtractor={message => message.id}
+        getItemType={message =>
           message.direction === 'out' ? 'out' : message.displayedCategory
         }
-        renderItem={({item}) => (
-          <MessageRow
-            message={item.message}
-            dayLabel={
-              item.startsDay
-                ? formatDayLabel(item.message.timestamp, now)
-                : null
-            }
-            joinsPrevious={item.joinsPrevious}
-            joinsNext={item.joinsNext}
-            isGroup={isGroup}
-            isHighlighted={
-              isHighlighting && item.message.id === targetMessageId
-            }
-            onOpenLink={openLink}
-          />
-        )}
+        renderItem={({item, index}) => renderRow(item, index)}
         initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
@@ -160,7 +178,7 @@ function LoadedMessageList({
         onStartReachedThreshold={1}
         onEndReached={loadNewerPage}
         onEndReachedThreshold={1}
-        onScroll={event => setIsAtEnd(isNearEnd(event.nativeEvent))}
+        onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {Message} from '../../domain/message';
 import {AppText} from '../../shared/components/AppText';
+import {CategoryChip} from '../../shared/components/CategoryChip';
 import {getSenderName} from '../../shared/format/senderNames';
 import type {Theme} from '../../shared/theme/theme';
 import {spacing} from '../../shared/theme/tokens';
@@ -75,12 +76,18 @@ export const MessageRow = memo(function MessageRow({
             {getSenderName(message, regionCode)}
           </AppText>
         )}
-        <Bubble
-          message={message}
-          joinsPrevious={joinsPrevious}
-          onOpenDetail={openDetail}
-          onOpenLink={link => onOpenLink(link, message)}
-        />
+        <View style={[styles.line, !isIncoming && styles.outgoingLine]}>
+          <Bubble
+            message={message}
+            joinsPrevious={joinsPrevious}
+            onOpenDetail={openDetail}
+            onOpenLink={link => onOpenLink(link, message)}
+          />
+          {/* Inside a group, a chip below the bubble would break the joined corners. */}
+          {isIncoming && joinsNext && (
+            <CategoryChip category={message.displayedCategory} />
+          )}
+        </View>
         {!joinsNext && (
           <MessageFooter message={message} onOpenDetail={openDetail} />
         )}
@@ -95,7 +102,14 @@ const createStyles = ({colors}: Theme) =>
     row: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
     incoming: {alignItems: 'flex-start'},
     outgoing: {alignItems: 'flex-end'},
+    line: {
+      alignSelf: 'stretch',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    outgoingLine: {justifyContent: 'flex-end'},
     joined: {paddingTop: 2},
     highlighted: {backgroundColor: colors.otpContainer},
-    senderName: {paddingHorizontal: spacing.md, paddingBottom: spacing.xs},
+    senderName: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
   });

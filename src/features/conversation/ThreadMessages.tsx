@@ -11,7 +11,7 @@ interface ThreadMessagesProps {
   isGroup: boolean;
   /** The message to open at. Without it, or when it is deleted, the list opens at its end. */
   messageId?: string;
-  listRef: Ref<MessageListHandle>;
+  listRef?: Ref<MessageListHandle>;
 }
 
 /** Resolves the position that the list opens at, and reopens the list when it jumps to its end. */

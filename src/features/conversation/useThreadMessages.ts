@@ -2,7 +2,6 @@ import {useMemo} from 'react';
 import type {Cursor} from '../../database/paging';
 import {useServices} from '../common/ServicesContext';
 import {usePagedQuery} from '../common/usePagedQuery';
-import {buildMessageRows} from './buildMessageRows';
 
 /**
  * Pages outwards from `anchor` in both directions. The anchor is fixed, so a new message
@@ -22,18 +21,24 @@ export function useThreadMessages(threadId: string, anchor: Cursor) {
     (cursor: Cursor | null) =>
       messages.listThreadMessages(threadId, 'newer', cursor ?? anchor),
   );
-  const rows = useMemo(
-    () => buildMessageRows([...older.items].reverse().concat(newer.items)),
+  const items = useMemo(
+    () => [...older.items].reverse().concat(newer.items),
     [older.items, newer.items],
   );
 
   return {
-    rows,
+    /** Oldest first. */
+    items,
     isPending: older.status === 'pending' || newer.status === 'pending',
     isError: older.status === 'error' || newer.status === 'error',
     hasNewerPage: newer.hasNextPage,
     loadOlderPage: older.loadNextPage,
     loadNewerPage: newer.loadNextPage,
+    setVisibleIndex: (index: number) => {
+      const anchorIndex = older.items.length - 1;
+      older.setVisibleIndex(anchorIndex - index);
+      newer.setVisibleIndex(index - anchorIndex - 1);
+    },
     retry: () => {
       older.retry();
       newer.retry();

@@ -16,6 +16,8 @@ import {useDeviceState} from '../common/useDeviceState';
 import {useUndoableChange} from '../common/useUndoableChange';
 import {DraftPreview} from './DraftPreview';
 import {getDraftLabel} from './getMessagePreview';
+import {SelectedAvatar} from './SelectedAvatar';
+import {useSelection} from './SelectionContext';
 
 /** The drafts to people who have no conversation yet. */
 export function DraftRows() {
@@ -35,6 +37,12 @@ function DraftRow({thread}: {thread: Thread}) {
   const applyChange = useUndoableChange();
   const regionCode = useDeviceState(state => state.regionCode);
   const name = getThreadName(thread, regionCode);
+  const {selectedIds, toggleThread} = useSelection();
+  const isSelecting = selectedIds.length > 0;
+  const isSelected = selectedIds.includes(thread.id);
+  const toggleSelection = () => toggleThread(thread.id);
+  const openDraft = () =>
+    navigation.navigate('Compose', {recipient: thread.id});
 
   async function setDiscarded(isDiscarded: boolean): Promise<void> {
     await drafts.saveDraft(thread.id, isDiscarded ? '' : thread.draft);
@@ -42,13 +50,15 @@ function DraftRow({thread}: {thread: Thread}) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isSelected && styles.selected]}>
       <Pressable
-        role="button"
+        role={isSelecting ? 'checkbox' : 'button'}
         aria-label={`${name}, ${getDraftLabel(thread.draft, t)}`}
-        onPress={() => navigation.navigate('Compose', {recipient: thread.id})}
+        aria-checked={isSelecting ? isSelected : undefined}
+        onPress={isSelecting ? toggleSelection : openDraft}
+        onLongPress={toggleSelection}
         style={({pressed}) => [styles.draft, pressed && styles.pressed]}>
-        <SenderAvatar thread={thread} />
+        {isSelected ? <SelectedAvatar /> : <SenderAvatar thread={thread} />}
         <View style={styles.lines}>
           <AppText variant="subtitle" align="left" numberOfLines={1}>
             {name}
@@ -58,19 +68,21 @@ function DraftRow({thread}: {thread: Thread}) {
           </View>
         </View>
       </Pressable>
-      <IconButton
-        icon={Trash}
-        tone="neutral"
-        label={t('inbox.discardDraft', {name})}
-        onPress={() =>
-          applyChange({
-            operation: 'discardDraft',
-            value: true,
-            setValue: setDiscarded,
-            toastText: t('inbox.draftDiscarded'),
-          })
-        }
-      />
+      {!isSelecting && (
+        <IconButton
+          icon={Trash}
+          tone="neutral"
+          label={t('inbox.discardDraft', {name})}
+          onPress={() =>
+            applyChange({
+              operation: 'discardDraft',
+              value: true,
+              setValue: setDiscarded,
+              toastText: t('inbox.draftDiscarded'),
+            })
+          }
+        />
+      )}
     </View>
   );
 }
@@ -87,6 +99,7 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: spacing.md,
     },
     pressed: {backgroundColor: colors.pressed},
+    selected: {backgroundColor: colors.otpContainer},
     lines: {flex: 1, gap: spacing.xs},
     line: {flexDirection: 'row'},
   });

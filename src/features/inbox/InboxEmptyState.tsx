@@ -18,7 +18,7 @@ export function InboxEmptyState({tab}: {tab: InboxTab}) {
       <EmptyState
         icon={TAB_ICONS[tab]}
         tone="neutral"
-        title={t('inbox.empty.all.title')}
+        title={t('inbox.empty.noAccessTitle')}
         message={t(
           deviceState.isRoleAvailable
             ? 'inbox.empty.noAccess'

@@ -65,6 +65,12 @@ export function SearchResults({query}: {query: string}) {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [debouncedQuery]);
 
+  function handleScroll() {
+    const firstMessageIndex = items.length - messages.items.length;
+    const visibleIndex = listRef.current?.getFirstVisibleIndex() ?? 0;
+    messages.setVisibleIndex(visibleIndex - firstMessageIndex);
+  }
+
   function retry() {
     void senders.refetch();
     messages.retry();
@@ -106,6 +112,7 @@ export function SearchResults({query}: {query: string}) {
           </SectionLabel>
         )
       }
+      onScroll={handleScroll}
       onEndReached={messages.loadNextPage}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{disabled: true}}

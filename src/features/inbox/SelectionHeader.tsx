@@ -26,6 +26,10 @@ export function SelectionHeader({tab}: {tab: InboxTab}) {
     placeholderData: keepPreviousData,
   });
   const toggles = selectedThreads && getToggleActions(selectedThreads);
+  // A draft without a conversation can only be deleted.
+  const isDeleteOnly = selectedThreads?.some(
+    thread => thread.lastMessageId === null,
+  );
 
   function createActions(actions: ThreadAction[]) {
     return actions.map(action =>
@@ -51,17 +55,21 @@ export function SelectionHeader({tab}: {tab: InboxTab}) {
       </AppText>
       {toggles && (
         <>
-          {createActions([toggles.pin, toggles.archive, 'delete']).map(
-            ({icon, label, onPress}) => (
-              <IconButton
-                key={label}
-                icon={icon}
-                label={label}
-                onPress={onPress}
-              />
-            ),
+          {createActions(
+            isDeleteOnly
+              ? ['delete']
+              : [toggles.pin, toggles.archive, 'delete'],
+          ).map(({icon, label, onPress}) => (
+            <IconButton
+              key={label}
+              icon={icon}
+              label={label}
+              onPress={onPress}
+            />
+          ))}
+          {!isDeleteOnly && (
+            <ActionMenu actions={createActions([toggles.read, toggles.mute])} />
           )}
-          <ActionMenu actions={createActions([toggles.read, toggles.mute])} />
         </>
       )}
       {deletionDialog}

@@ -33,7 +33,7 @@ export function ThreadList({
   const today = useToday();
   const {selectedIds, toggleThread} = useSelection();
   const {runThreadAction, deletionDialog} = useThreadActions(tab);
-  const {items, status, retry, loadNextPage} = usePagedQuery(
+  const {items, status, retry, loadNextPage, setVisibleIndex} = usePagedQuery(
     ['threads', folder, tab],
     (cursor: ThreadCursor | null) => threads.listThreads(folder, tab, cursor),
   );
@@ -74,10 +74,14 @@ export function ThreadList({
           />
         )}
         ListHeaderComponent={header}
+        onScroll={() =>
+          setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0)
+        }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}
         // Otherwise the list would follow a thread that a new text moves to the top.
         maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{paddingBottom: bottomPadding}}
       />

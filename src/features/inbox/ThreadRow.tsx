@@ -6,6 +6,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Keyboard,
   Pressable,
   StyleSheet,
   View,
@@ -100,6 +101,7 @@ export const ThreadRow = memo(function ThreadRow({
     onToggleSelection && (() => onToggleSelection(thread.id));
 
   function openConversation(): void {
+    Keyboard.dismiss();
     navigation.navigate('Conversation', {
       threadId: thread.id,
       messageId: message.id,

@@ -2,6 +2,13 @@ import type {TFunction} from 'i18next';
 import type {Message} from '../../domain/message';
 import {getSnippet} from '../../domain/text/getSnippet';
 
+function getPlaceholderKey({isDownloadPending, isMms}: Message) {
+  if (isDownloadPending) {
+    return 'pendingMessage';
+  }
+  return isMms ? 'mediaMessage' : 'emptyMessage';
+}
+
 /** Returns the one-line text of a row, starting near the first match of `terms`. */
 export function getMessagePreview(
   message: Message,
@@ -10,7 +17,7 @@ export function getMessagePreview(
 ): string {
   const text =
     getSnippet(message.body, terms) ||
-    t(message.isMms ? 'inbox.row.mediaMessage' : 'inbox.row.emptyMessage');
+    t(`inbox.row.${getPlaceholderKey(message)}`);
   return message.direction === 'out' ? t('inbox.row.outgoing', {text}) : text;
 }
 

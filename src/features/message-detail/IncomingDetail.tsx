@@ -15,6 +15,7 @@ import {CodePanel} from '../otp-hub/CodePanel';
 import {ReportAction} from '../report/ReportAction';
 import {CloudStatus} from './CloudStatus';
 import {ReasonList} from './ReasonList';
+import {ReceiptLine} from './ReceiptLine';
 import {RiskyLinkList} from './RiskyLinkList';
 import {VerdictCard} from './VerdictCard';
 
@@ -37,6 +38,7 @@ export function IncomingDetail({message}: {message: Message}) {
   return (
     <>
       <VerdictCard message={message} onUndoOverride={() => setOverride(null)} />
+      <ReceiptLine message={message} />
       <CloudStatus message={message} />
       {hasCopyableCode(message) && (
         <>

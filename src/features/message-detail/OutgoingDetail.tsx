@@ -15,6 +15,7 @@ import {
   DELIVERY_ICONS,
   getDeliveryStatus,
 } from '../conversation/deliveryStatus';
+import {RetryButton} from '../conversation/RetryButton';
 import {DetailRow} from './DetailRow';
 
 export function OutgoingDetail({message}: {message: Message}) {
@@ -36,9 +37,10 @@ export function OutgoingDetail({message}: {message: Message}) {
           size={48}
           shape="circle"
         />
-        <AppText role="heading" variant="headline">
+        <AppText role="heading" variant="headline" style={styles.status}>
           {t(`conversation.status.${status}`)}
         </AppText>
+        {status === 'failed' && <RetryButton message={message} />}
       </View>
       <DetailRow
         icon={User}
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.md,
   },
+  status: {flex: 1},
   note: {marginTop: spacing.md},
 });

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {isWarned} from '../../domain/message';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import {IconText} from '../../shared/components/IconText';
@@ -37,6 +38,7 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
   const expiryHint = formatExpiryHint(message, now);
   const icon = PURPOSE_ICONS[otpPurpose ?? 'unknown'];
   const isBanner = variant === 'banner';
+  const tone = isWarned(message) ? 'suspicious' : 'otp';
 
   function openConversation(): void {
     navigation.navigate('Conversation', {threadId, messageId});
@@ -44,7 +46,7 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
 
   // The heading is the accessible control, so that Copy is not nested in a button.
   return (
-    <Card tone={isBanner ? 'otp' : undefined} style={styles.card}>
+    <Card tone={isBanner ? tone : undefined} style={styles.card}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -58,13 +60,13 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
           style={({pressed}) => [styles.heading, pressed && styles.dimmed]}>
           {isBanner ? (
             <View style={styles.titles}>
-              <IconText icon={icon} text={heading} tone="otp" weight="bold" />
+              <IconText icon={icon} text={heading} tone={tone} weight="bold" />
             </View>
           ) : (
             <>
               <IconTile
                 icon={icon}
-                tone={isCodeActive(message, now) ? 'otp' : 'neutral'}
+                tone={isCodeActive(message, now) ? tone : 'neutral'}
               />
               <View style={styles.titles}>
                 <AppText weight="bold" numberOfLines={1}>

@@ -1,5 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ScreenProps} from '../../navigation/routes';
@@ -10,7 +11,7 @@ import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {SectionLabel} from '../../shared/components/SectionLabel';
 import {spacing} from '../../shared/theme/tokens';
-import {buildHubItems} from './buildHubItems';
+import {buildHubItems, type HubItem} from './buildHubItems';
 import {CodeCard} from './CodeCard';
 import {useRecentCodes} from './useRecentCodes';
 
@@ -32,7 +33,9 @@ export function OtpHubScreen({navigation}: ScreenProps<'OtpHub'>) {
 
 function CodeList() {
   const {t} = useTranslation();
-  const {codes, now, status, retry, loadNextPage} = useRecentCodes();
+  const {codes, now, status, retry, loadNextPage, setVisibleIndex} =
+    useRecentCodes();
+  const listRef = useRef<FlashListRef<HubItem>>(null);
 
   if (status === 'pending') {
     return <LoadingState />;
@@ -52,10 +55,14 @@ function CodeList() {
   }
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       maintainVisibleContentPosition={{disabled: true}}
+      onScroll={() =>
+        setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0)
+      }
       onEndReached={loadNextPage}
       contentContainerStyle={styles.list}
       renderItem={({item}) =>

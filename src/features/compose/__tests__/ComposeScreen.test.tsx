@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import type {TestAppOptions} from '../../../../dev/testing/createTestApp';
-import {ADDRESSES, buildContact} from '../../../../dev/testing/factories';
+import {
+  ADDRESSES,
+  BODIES,
+  buildContact,
+  buildRow,
+} from '../../../../dev/testing/factories';
 import {navigateTo, renderApp} from '../../../../dev/testing/renderApp';
 import {
   pressControl,
@@ -37,6 +42,12 @@ it('sends to a suggested contact', async () => {
   expect(app.phone.sender.getTransmissions()).toMatchObject([
     {address: ADDRESSES.friend},
   ]);
+});
+
+it('shows the conversation so far with the chosen recipient', async () => {
+  await openCompose({rows: [buildRow()], contacts: [buildContact('Inés')]});
+  await pressControl(/^Inés/);
+  expect(await screen.findByText(BODIES.safe)).toBeOnTheScreen();
 });
 
 it('is replaced by the conversation after a send', async () => {

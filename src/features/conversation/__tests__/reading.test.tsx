@@ -32,7 +32,7 @@ describe('position', () => {
   it('highlights the message that it opens at', async () => {
     await openAtIndex(5);
     expect(screen.getByTestId('highlightedMessage')).toHaveTextContent(
-      'Message 5',
+      /^Message 5\D/,
     );
   });
 
@@ -137,6 +137,11 @@ describe('links', () => {
 });
 
 describe('content', () => {
+  it('gives each bubble of a group its category chip', async () => {
+    await openConversation({rows: buildRows(3)});
+    expect(screen.getAllByText('Safe')).toHaveLength(3);
+  });
+
   it('labels an empty body', async () => {
     await openMessage({body: null});
     expect(screen.getByText('Empty message')).toBeOnTheScreen();

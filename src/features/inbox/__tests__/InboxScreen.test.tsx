@@ -138,3 +138,10 @@ describe('the permission notice', () => {
     expect(screen.queryByText(/Allow contacts/)).toBeNull();
   });
 });
+
+test('says that a picture message is not downloaded', async () => {
+  await renderApp({
+    rows: [buildRow({table: 'mms', body: '', isDownloadPending: true})],
+  });
+  expect(await screen.findByText(/not downloaded yet/)).toBeOnTheScreen();
+});

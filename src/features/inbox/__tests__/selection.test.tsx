@@ -74,3 +74,28 @@ test.each([
   await endSelection();
   expect(screen.queryByRole('button', {name: 'Clear selection'})).toBeNull();
 });
+
+describe('a draft without a conversation', () => {
+  const DRAFT_THREAD_ID = '+12025550104';
+
+  async function selectThreadAndDraft() {
+    const app = await selectFirstThread();
+    await performAction(async () => {
+      await app.services.drafts.saveDraft(DRAFT_THREAD_ID, 'Unsent');
+      app.services.drafts.publishDrafts();
+    });
+    await pressControl('checkbox', /Unsent/);
+    return app;
+  }
+
+  test('is deleted with the other selected rows', async () => {
+    const app = await selectThreadAndDraft();
+    await pressButton('Delete');
+    expect(await app.services.drafts.getDraft(DRAFT_THREAD_ID)).toBe('');
+  });
+
+  test('cannot be archived', async () => {
+    await selectThreadAndDraft();
+    expect(screen.queryByRole('button', {name: 'Archive'})).toBeNull();
+  });
+});

@@ -137,3 +137,9 @@ test('a failed send shows in the row', async () => {
   await renderApp({rows: [buildRow({box: 'failed'})]});
   expect(await findRow(/Not sent/)).toBeOnTheScreen();
 });
+
+test('Mark as unread explains that it needs a received text', async () => {
+  await renderApp({rows: [buildRow({box: 'sent'})]});
+  await runRowAction('markUnread');
+  expect(await screen.findByText(/needs a received text/)).toBeOnTheScreen();
+});

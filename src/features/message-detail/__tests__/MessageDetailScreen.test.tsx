@@ -18,6 +18,13 @@ it('shows the confidence', async () => {
   ).toHaveAccessibilityValue({now: 70});
 });
 
+it('names the sender and the time of receipt', async () => {
+  await openDetail({date: new Date(2026, 2, 3, 9, 5).getTime()});
+  expect(
+    await screen.findByText(/^From \(202\) 555-0101 · 3 Mar 2026, 9:05/),
+  ).toBeOnTheScreen();
+});
+
 it('quotes the evidence of a reason', async () => {
   await openDetail({body: BODIES.suspicious});
   expect(await screen.findByText('“pay now”')).toBeOnTheScreen();
@@ -84,4 +91,10 @@ it('says so when the message is gone', async () => {
   expect(
     await screen.findByText('This message has been deleted.'),
   ).toBeOnTheScreen();
+});
+
+it('retries a message that was not sent', async () => {
+  const app = await openDetail({box: 'failed'});
+  await pressControl('Retry sending');
+  expect(app.phone.sender.getTransmissions()).toHaveLength(1);
 });

@@ -25,6 +25,7 @@ export const inbox = {
     outgoing: 'You: {{text}}',
     notSent: 'Not sent',
     mediaMessage: 'Media not supported',
+    pendingMessage: 'Picture message, not downloaded yet',
     emptyMessage: 'Empty message',
     draftPrefix: 'Draft:',
   },
@@ -69,6 +70,7 @@ export const inbox = {
       title: 'Nothing here yet',
       message: 'Texts with no warning signs land here.',
     },
+    noAccessTitle: 'Texts can’t be shown',
     noAccess:
       'Your texts are still on this phone. Textward can show them once it’s your SMS app and has the SMS permission.',
     noTelephony: 'Textward needs a phone that can send and receive SMS.',

@@ -31,6 +31,7 @@ export const messageDetail = {
     'Textward can be wrong. Check with the sender through their own app or website before you act.',
   markSafe: 'Mark safe',
   markSuspicious: 'Mark suspicious',
+  received: 'From {{sender}} · {{date}}, {{time}}',
   dateAndTime: '{{date}}, {{time}}',
   outgoing: {
     to: 'To',

@@ -3,14 +3,13 @@ import type {Message} from '../../domain/message';
 
 const MAX_GROUP_GAP_MS = 10 * 60_000;
 
-export interface MessageRowData {
-  message: Message;
+interface RowLayout {
   startsDay: boolean;
   joinsPrevious: boolean;
   joinsNext: boolean;
 }
 
-/** A group shares one chip or status and one SIM label, so only safe or sent messages can form one. */
+/** A group shares one footer, so only safe or sent messages on the same SIM can form one. */
 function haveSameFooter(first: Message, second: Message): boolean {
   if (
     first.direction !== second.direction ||
@@ -37,15 +36,15 @@ function areJoined(earlier?: Message, later?: Message): boolean {
   );
 }
 
-/** `messages` must be ordered oldest first. */
-export function buildMessageRows(messages: Message[]): MessageRowData[] {
-  return messages.map((message, index) => {
-    const previous = messages[index - 1];
-    return {
-      message,
-      startsDay: !previous || !isSameDay(previous.timestamp, message.timestamp),
-      joinsPrevious: areJoined(previous, message),
-      joinsNext: areJoined(message, messages[index + 1]),
-    };
-  });
+/** `previous` is the next older message and `next` the next newer one, when they are loaded. */
+export function getRowLayout(
+  previous: Message | undefined,
+  message: Message,
+  next: Message | undefined,
+): RowLayout {
+  return {
+    startsDay: !previous || !isSameDay(previous.timestamp, message.timestamp),
+    joinsPrevious: areJoined(previous, message),
+    joinsNext: areJoined(message, next),
+  };
 }

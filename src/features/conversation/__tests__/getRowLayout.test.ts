@@ -1,5 +1,5 @@
 import type {Message} from '../../../domain/message';
-import {buildMessageRows} from '../buildMessageRows';
+import {getRowLayout} from '../getRowLayout';
 
 const MINUTE_MS = 60_000;
 const NOON = new Date(2026, 2, 12, 12).getTime();
@@ -15,8 +15,14 @@ function buildMessage(fields: Partial<Message> = {}) {
   } as Message;
 }
 
+function getRowLayouts(messages: Message[]) {
+  return messages.map((message, index) =>
+    getRowLayout(messages[index - 1], message, messages[index + 1]),
+  );
+}
+
 it('joins safe messages ten minutes apart', () => {
-  const rows = buildMessageRows([
+  const rows = getRowLayouts([
     buildMessage(),
     buildMessage({timestamp: NOON + 10 * MINUTE_MS}),
   ]);
@@ -29,12 +35,12 @@ it.each<[string, Partial<Message>]>([
   ['has another category', {displayedCategory: 'review'}],
   ['is outgoing', {direction: 'out', status: 'sent'}],
 ])('does not join a message that %s', (_, fields) => {
-  const [, row] = buildMessageRows([buildMessage(), buildMessage(fields)]);
+  const [, row] = getRowLayouts([buildMessage(), buildMessage(fields)]);
   expect(row.joinsPrevious).toBe(false);
 });
 
 it('does not hide a failed message in a group', () => {
-  const [row] = buildMessageRows([
+  const [row] = getRowLayouts([
     buildMessage({direction: 'out', status: 'failed'}),
     buildMessage({direction: 'out', status: 'sent'}),
   ]);
@@ -43,7 +49,7 @@ it('does not hide a failed message in a group', () => {
 
 it('marks the first message of each day', () => {
   const timestamps = [NOON, NOON + MINUTE_MS, NOON + 24 * 60 * MINUTE_MS];
-  const rows = buildMessageRows(
+  const rows = getRowLayouts(
     timestamps.map(timestamp => buildMessage({timestamp})),
   );
   expect(rows.map(row => row.startsDay)).toEqual([true, false, true]);
