@@ -1,4 +1,5 @@
 import type {Thread, ThreadSummary} from '../domain/thread';
+import type {Category} from '../domain/verdict';
 import {toMessage, type MessageRow} from './messageRows';
 
 export interface ThreadRow {
@@ -9,6 +10,7 @@ export interface ThreadRow {
   contact_id: string | null;
   photo_uri: string | null;
   last_message_id: number | null;
+  last_incoming_category: Category | null;
   unread_count: number;
   is_archived: number;
   is_pinned: number;
@@ -33,6 +35,9 @@ export const THREAD_COLUMNS = `t.address AS thread_address, t.participants, t.is
     LEFT JOIN contacts member ON member.normalized_address = participant.value
   )) AS display_name,
   (SELECT message_id FROM thread_summaries WHERE thread_id = t.id AND tab = 'all') AS last_message_id,
+  (SELECT displayed_category FROM messages INDEXED BY messages_by_thread
+    WHERE thread_id = t.id AND direction = 'in' AND delete_after IS NULL
+    ORDER BY timestamp DESC, id DESC LIMIT 1) AS last_incoming_category,
   (SELECT count(*) FROM messages INDEXED BY unread_messages
     WHERE thread_id = t.id AND is_read = 0 AND delete_after IS NULL) AS unread_count`;
 
@@ -49,6 +54,7 @@ export function toThread(row: ThreadRow): Thread {
     photoUri: row.photo_uri,
     lastMessageId:
       row.last_message_id === null ? null : String(row.last_message_id),
+    lastIncomingCategory: row.last_incoming_category,
     unreadCount: row.unread_count,
     archived: row.is_archived === 1,
     isPinned: row.is_pinned === 1,

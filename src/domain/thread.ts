@@ -1,5 +1,5 @@
 import type {Message} from './message';
-import {CATEGORIES} from './verdict';
+import {CATEGORIES, type Category} from './verdict';
 
 export const INBOX_TABS = ['all', ...CATEGORIES] as const;
 export type InboxTab = (typeof INBOX_TABS)[number];
@@ -17,6 +17,8 @@ export interface Thread {
   contactId: string | null;
   photoUri: string | null;
   lastMessageId: string | null;
+  /** The displayed category of the newest incoming message; null when there is none. */
+  lastIncomingCategory: Category | null;
   unreadCount: number;
   archived: boolean;
   isPinned: boolean;

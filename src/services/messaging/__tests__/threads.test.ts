@@ -58,6 +58,23 @@ describe('tabs', () => {
     expect(await listThreadIds(app, 'safe')).toEqual([]);
   });
 
+  test.each([
+    ['suspicious', [BODIES.safe, BODIES.suspicious]],
+    ['safe', [BODIES.suspicious, BODIES.safe]],
+    [null, []],
+  ])('after a reply, lastIncomingCategory is %s', async (expected, bodies) => {
+    const app = await createTestApp({
+      rows: [
+        ...buildRows(bodies.length, index => ({body: bodies[index]})),
+        buildRow({box: 'sent'}),
+      ],
+    });
+
+    const thread = await app.services.threads.getThread(friend);
+
+    expect(thread.lastIncomingCategory).toBe(expected);
+  });
+
   test('an override moves the thread to its tab', async () => {
     const app = await createTestApp({
       rows: [buildRow({body: BODIES.suspicious})],
