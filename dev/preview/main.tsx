@@ -4,6 +4,9 @@ import {PreviewShell} from './PreviewShell';
 import {acquireLock} from './runtime/acquireLock';
 import {installBackHandler} from './runtime/backButton';
 import {createSimulator} from './runtime/createSimulator';
+import {applyScreenSize, readDisplay} from './runtime/display';
+import {installFontScale} from './runtime/fontScale';
+import {installNightMode} from './runtime/installNightMode';
 import {suppressClickAfterDrag} from './runtime/suppressClickAfterDrag';
 import {SecondTabNotice} from './system/SecondTabNotice';
 
@@ -30,6 +33,9 @@ const noticeTimeout = setTimeout(
 await acquireLock('textward-preview');
 clearTimeout(noticeTimeout);
 
+applyScreenSize(pageDocument);
+installFontScale(readDisplay().fontScale);
+installNightMode();
 installBackHandler();
 suppressClickAfterDrag();
 const simulator = await createSimulator();

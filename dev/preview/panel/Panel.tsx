@@ -4,6 +4,7 @@ import {BackendSection} from './BackendSection';
 import {BillingSection} from './BillingSection';
 import {ClipboardSection} from './ClipboardSection';
 import {ClockSection} from './ClockSection';
+import {DisplaySection} from './DisplaySection';
 import {StorageSection} from './StorageSection';
 import {NotificationSection} from './NotificationSection';
 import {ReceiveSection} from './ReceiveSection';
@@ -36,6 +37,7 @@ export function Panel({isOpen, onClose}: Props) {
         <div className="panel-column">
           <ReceiveSection />
           <NotificationSection />
+          <DisplaySection />
           <BackendSection />
           <BillingSection />
         </div>

@@ -6,6 +6,7 @@ import {dispatchBackPress} from './backButton';
 import {createPersistentPhone} from './createPersistentPhone';
 import {createPreviewAdapters} from './createPreviewAdapters';
 import {createPreviewBackend} from './createPreviewBackend';
+import {createStoreReads} from './createStoreReads';
 import {hasSavedPhone} from './savedPhone';
 import {
   failWritesWhileDiskFull,
@@ -31,8 +32,10 @@ export async function createSimulator() {
   const {phone, advanceClock, loadInbox, erasePhone} = createPersistentPhone();
   const backend = createPreviewBackend(phone);
   const billing = createFakeBilling(phone.adapters);
+  const storeReads = createStoreReads(phone.adapters.sms);
   const services = createServices(
     createPreviewAdapters(phone, {
+      sms: storeReads.adapter,
       sql: failWritesWhileDiskFull(sql, phone),
       backend: backend.adapter,
       billing: billing.adapter,
@@ -45,6 +48,7 @@ export async function createSimulator() {
     services,
     backend,
     billing,
+    storeReads,
     advanceClock,
     loadInbox,
     relaunchApp,

@@ -43,6 +43,12 @@
   min-width: 0;
 }
 
+.field-pair {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+
 .section {
   gap: 10px;
   padding: 14px 16px 16px;

@@ -1,7 +1,7 @@
 .phone {
   position: relative;
   flex: none;
-  height: min(100%, 864px);
+  height: min(100%, var(--screen-height, 844px) + 20px);
   padding: 10px;
   border-radius: 46px;
   background: #101216;
@@ -30,7 +30,7 @@
 
 .phone-screen {
   position: relative;
-  width: 390px;
+  width: var(--screen-width, 390px);
   height: 100%;
   overflow: hidden;
   border-radius: 36px;

@@ -57,7 +57,7 @@ export function ImportScreen({onOpenInbox}: {onOpenInbox: () => void}) {
   return (
     <Screen isScrollable footer={footer}>
       <Hero style={styles.hero}>
-        <IconTile icon={Inbox} size={48} shape="circle" />
+        <IconTile icon={Inbox} size={48} isFilled />
         <View style={styles.texts}>
           <AppText role="heading" variant="headline">
             {t('onboarding.import.title')}

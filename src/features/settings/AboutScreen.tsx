@@ -23,7 +23,7 @@ export function AboutScreen() {
   return (
     <SettingsPage title={t('settings.about.title')}>
       <Hero style={styles.hero}>
-        <IconTile icon={ShieldCheck} size={64} shape="circle" />
+        <IconTile icon={ShieldCheck} size={64} shape="circle" isFilled />
         <AppText role="heading" variant="headline">
           {t('common.appName')}
         </AppText>

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../shared/components/Banner';
 import {Button} from '../../shared/components/Button';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
@@ -10,7 +11,6 @@ import {showToast} from '../../shared/components/showToast';
 import {TextField} from '../../shared/components/TextField';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
-import {SectionNote} from './SectionNote';
 import {SettingsPage} from './SettingsPage';
 
 export function DeleteDataScreen() {
@@ -70,12 +70,17 @@ export function DeleteDataScreen() {
           detail={t('privacy.delete.kept.detail')}
         />
       </RowGroup>
-      <SectionNote>{t('privacy.delete.warning')}</SectionNote>
+      <Banner
+        tone="review"
+        text={t('privacy.delete.warning')}
+        style={styles.warning}
+      />
     </SettingsPage>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {marginTop: spacing.sm},
+  warning: {marginTop: spacing.md},
   footer: {gap: spacing.md, padding: spacing.lg},
 });

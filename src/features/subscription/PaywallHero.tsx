@@ -28,7 +28,7 @@ export function PaywallHero({plan, onClose}: PaywallHeroProps) {
   return (
     <Hero style={styles.hero}>
       {height >= MIN_HEIGHT_FOR_ICON && plan.status === 'basic' && (
-        <IconTile icon={Sparkles} size={44} />
+        <IconTile icon={Sparkles} size={44} isFilled />
       )}
       <View style={styles.titles}>
         <AppText role="heading" variant="headline">

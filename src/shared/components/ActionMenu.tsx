@@ -20,11 +20,10 @@ export interface MenuAction extends Action {
 
 interface ActionMenuProps {
   actions: readonly MenuAction[];
-  buttonVariant?: 'plain' | 'bordered';
 }
 
 /** A header's overflow button and the menu that it opens. */
-export function ActionMenu({actions, buttonVariant}: ActionMenuProps) {
+export function ActionMenu({actions}: ActionMenuProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
@@ -36,7 +35,6 @@ export function ActionMenu({actions, buttonVariant}: ActionMenuProps) {
       <IconButton
         icon={EllipsisVertical}
         label={menuLabel}
-        variant={buttonVariant}
         onPress={() => setIsOpen(true)}
       />
       <Overlay

@@ -1,14 +1,13 @@
 import type {LucideIcon} from 'lucide-react-native';
 import User from 'lucide-react-native/icons/user';
 import {Image, StyleSheet, View} from 'react-native';
-import type {Tone} from '../theme/theme';
+import type {Tint} from '../theme/palette';
+import type {Theme, Tone} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
 import {radii} from '../theme/tokens';
 import {AppText} from './AppText';
-import {IconTile} from './IconTile';
 
-/** Red is left out: it always means a warning. */
-const AVATAR_TONES = ['primary', 'safe', 'review'] as const;
+const ICON_TO_AVATAR_RATIO = 0.46;
 const INITIAL_TO_AVATAR_RATIO = 0.38;
 
 interface AvatarProps {
@@ -22,22 +21,22 @@ interface AvatarProps {
   size?: number;
 }
 
-function getStableTone(name: string): Tone {
+function getStableTint({colors, tones}: Theme, name: string): Tint {
   let checksum = 0;
   for (let index = 0; index < name.length; index++) {
     checksum += name.charCodeAt(index);
   }
-  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary';
+  return (
+    colors.avatarTints[checksum % colors.avatarTints.length] ?? tones.primary
+  );
 }
 
-export function Avatar({
-  name,
-  photoUri,
-  icon,
-  tone = getStableTone(name),
-  size = 48,
-}: AvatarProps) {
-  const {tones} = useTheme();
+export function Avatar({name, photoUri, icon, tone, size = 48}: AvatarProps) {
+  const theme = useTheme();
+  const {color, container} = tone
+    ? theme.tones[tone]
+    : getStableTint(theme, name);
+  const Icon = icon ?? User;
   const initial = /\p{L}/u.exec(name)?.[0].toUpperCase();
 
   // The photo covers the initial, which stays visible if the photo fails to load.
@@ -46,16 +45,19 @@ export function Avatar({
       aria-hidden
       style={[
         styles.avatar,
-        {width: size, height: size, backgroundColor: tones[tone].container},
+        {width: size, height: size, backgroundColor: container},
       ]}>
       {icon || !initial ? (
-        <IconTile icon={icon ?? User} tone={tone} size={size} shape="circle" />
+        <Icon size={Math.round(size * ICON_TO_AVATAR_RATIO)} color={color} />
       ) : (
         <AppText
           variant="title"
-          tone={tone}
           allowFontScaling={false}
-          style={{fontSize: size * INITIAL_TO_AVATAR_RATIO, lineHeight: size}}>
+          style={{
+            color,
+            fontSize: size * INITIAL_TO_AVATAR_RATIO,
+            lineHeight: size,
+          }}>
           {initial}
         </AppText>
       )}

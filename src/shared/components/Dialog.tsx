@@ -19,9 +19,8 @@ interface DialogProps {
   /** The tone of the icon and the confirm button. */
   tone?: Tone;
   confirmLabel: string;
-  /** Defaults to "Cancel"; null leaves only the confirm button. */
+  /** Defaults to "Cancel"; null leaves only the confirm button, which is then outlined. */
   cancelLabel?: string | null;
-  isBusy?: boolean;
   onConfirm: () => void;
   /** Also called by the hardware back button and by a press outside the dialog. */
   onCancel: () => void;
@@ -37,7 +36,6 @@ export function Dialog({
   tone,
   confirmLabel,
   cancelLabel,
-  isBusy,
   onConfirm,
   onCancel,
   children,
@@ -75,9 +73,9 @@ export function Dialog({
             />
           )}
           <Button
+            variant={cancelLabel === null ? 'outlined' : 'filled'}
             tone={tone}
             label={confirmLabel}
-            isBusy={isBusy}
             onPress={onConfirm}
             style={styles.button}
           />

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {Theme, Tone} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
-import {DISABLED_OPACITY, MIN_TOUCH_TARGET, radii} from '../theme/tokens';
+import {MIN_TOUCH_TARGET, radii} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
 
 interface IconButtonProps {
@@ -13,7 +13,6 @@ interface IconButtonProps {
   variant?: 'plain' | 'bordered';
   /** Defaults to `primary` when bordered, else to the text colour. */
   tone?: Tone;
-  disabled?: boolean;
 }
 
 export function IconButton({
@@ -22,7 +21,6 @@ export function IconButton({
   onPress,
   variant = 'plain',
   tone,
-  disabled = false,
 }: IconButtonProps) {
   const {colors, tones} = useTheme();
   const styles = useStyles(createStyles);
@@ -33,9 +31,8 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.target, disabled && styles.disabled]}>
+      style={styles.target}>
       {({pressed}) => (
         <View
           style={[
@@ -74,5 +71,4 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.surface,
     },
     pressed: {backgroundColor: colors.pressed},
-    disabled: {opacity: DISABLED_OPACITY},
   });

@@ -11,6 +11,8 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   shape?: 'square' | 'circle';
+  /** Uses the tone's colour as the background. For a hero, where a tinted tile disappears. */
+  isFilled?: boolean;
 }
 
 export function IconTile({
@@ -18,8 +20,12 @@ export function IconTile({
   tone = 'primary',
   size = 38,
   shape = 'square',
+  isFilled = false,
 }: IconTileProps) {
-  const {color, container} = useTheme().tones[tone];
+  const {colors, tones} = useTheme();
+  const {color, container} = isFilled
+    ? {color: colors.onPrimary, container: tones[tone].color}
+    : tones[tone];
   return (
     <View
       aria-hidden

@@ -1,6 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
@@ -22,7 +21,6 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** Also the label for screen readers. */
   placeholder: string;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({style, ...inputProps}: SearchFieldProps) {

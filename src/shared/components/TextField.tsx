@@ -1,4 +1,4 @@
-import {useState, type Ref} from 'react';
+import {useState} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import type {Theme} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
@@ -11,7 +11,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Shown below the input while there is no `error`. */
   hint?: string;
   error?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({

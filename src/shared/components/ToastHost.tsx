@@ -2,7 +2,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import type {Theme} from '../theme/theme';
-import {ThemeProvider, useTheme} from '../theme/ThemeProvider';
+import {InverseThemeProvider} from '../theme/ThemeProvider';
 import {FLOATING_SHADOW} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
 import {Banner} from './Banner';
@@ -19,11 +19,10 @@ const toastConfig = {
 
 /** Mount once, after the navigator. It uses the opposite theme to stand out from the screen. */
 export function ToastHost() {
-  const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   return (
-    <ThemeProvider preference={isDark ? 'light' : 'dark'}>
+    <InverseThemeProvider>
       {/* The library avoids the keyboard only on iOS. */}
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={styles.aboveKeyboard}>
@@ -34,7 +33,7 @@ export function ToastHost() {
           />
         </View>
       </KeyboardAvoidingView>
-    </ThemeProvider>
+    </InverseThemeProvider>
   );
 }
 

@@ -1,7 +1,12 @@
+/** A foreground colour and the tinted background that it is legible on. */
+export interface Tint {
+  color: string;
+  container: string;
+}
+
 export interface Palette {
   background: string;
   surface: string;
-  surfaceVariant: string;
   border: string;
   /** The edge of inputs and outlined buttons. */
   outline: string;
@@ -26,12 +31,13 @@ export interface Palette {
   toggleThumb: string;
   /** Translucent layer behind dialogs and sheets. */
   scrim: string;
+  /** Tell senders apart. Red and amber are left out, because they mean a warning. */
+  avatarTints: readonly Tint[];
 }
 
 export const lightPalette: Palette = {
   background: '#F8FAFD',
   surface: '#FFFFFF',
-  surfaceVariant: '#E8F0FE',
   border: '#DADCE0',
   outline: '#888A8E',
   textPrimary: '#202124',
@@ -51,12 +57,19 @@ export const lightPalette: Palette = {
   track: 'rgba(32, 33, 36, 0.14)',
   toggleThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  avatarTints: [
+    {color: '#0567DB', container: '#E4EEFC'},
+    {color: '#6D3FD1', container: '#EEE8FC'},
+    {color: '#027E33', container: '#E7F5EA'},
+    {color: '#A8279B', container: '#FAE6F7'},
+    {color: '#00747F', container: '#DCF3F5'},
+    {color: '#5B6B00', container: '#EEF3D3'},
+  ],
 };
 
 export const darkPalette: Palette = {
   background: '#0F172A',
   surface: '#1E293B',
-  surfaceVariant: '#172033',
   border: '#334155',
   outline: '#637389',
   textPrimary: '#F8FAFC',
@@ -76,4 +89,12 @@ export const darkPalette: Palette = {
   track: 'rgba(248, 250, 252, 0.12)',
   toggleThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  avatarTints: [
+    {color: '#38BDF8', container: '#223F57'},
+    {color: '#BFA6FF', container: '#37325E'},
+    {color: '#12BA82', container: '#1C3F46'},
+    {color: '#F29BE6', container: '#482F55'},
+    {color: '#4FD8DE', container: '#1A4350'},
+    {color: '#BED65C', container: '#364232'},
+  ],
 };

@@ -1,5 +1,5 @@
 import type {Category} from '../../domain/verdict';
-import {darkPalette, lightPalette, type Palette} from './palette';
+import {darkPalette, lightPalette, type Palette, type Tint} from './palette';
 
 /** Every category is also a tone. */
 export type Tone = Category | 'primary' | 'neutral';
@@ -7,8 +7,7 @@ export type Tone = Category | 'primary' | 'neutral';
 export interface Theme {
   isDark: boolean;
   colors: Palette;
-  /** A foreground colour and the tinted background that it is legible on. */
-  tones: Record<Tone, {color: string; container: string}>;
+  tones: Record<Tone, Tint>;
 }
 
 function createTheme(colors: Palette, isDark: boolean): Theme {

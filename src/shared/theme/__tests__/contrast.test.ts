@@ -44,7 +44,7 @@ describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
 ])('%s theme', (_name, {colors, tones}) => {
-  const surfaces = [colors.background, colors.surface, colors.surfaceVariant];
+  const surfaces = [colors.background, colors.surface];
   const containers = Object.values(tones).map(tone => tone.container);
   const toneColors = Object.values(tones).map(tone => tone.color);
 
@@ -61,6 +61,13 @@ describe.each([
     '%s text is legible on its container and every surface',
     (_tone, {color, container}) => {
       expect(findFailingPairs([color], [container, ...surfaces])).toEqual([]);
+    },
+  );
+
+  test.each(colors.avatarTints)(
+    'an initial in $color is legible on its avatar',
+    ({color, container}) => {
+      expect(findFailingPairs([color], [container])).toEqual([]);
     },
   );
 
