@@ -4,6 +4,7 @@ import {findChromium} from './e2e/support/findChromium';
 const port = process.env.PREVIEW_PORT ?? '4173';
 const baseURL = `http://127.0.0.1:${port}`;
 const viteOptions = '--config dev/preview/vite.config.mts';
+const JOURNEY_TIMEOUT_MS = 300_000;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,10 +16,29 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
+  projects: [
+    {name: 'behavior', testIgnore: 'screens/**'},
+    {
+      name: 'accessibility',
+      testMatch: 'screens/accessibility.spec.ts',
+      timeout: JOURNEY_TIMEOUT_MS,
+    },
+    {
+      name: 'screenshots',
+      testMatch: 'screens/screenshots.spec.ts',
+      timeout: JOURNEY_TIMEOUT_MS,
+    },
+    {
+      name: 'gallery',
+      testMatch: 'screens/gallery.spec.ts',
+      dependencies: ['screenshots'],
+    },
+  ],
   use: {
     baseURL,
     viewport: {width: 1280, height: 900},
     locale: 'en-US',
+    timezoneId: 'UTC',
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

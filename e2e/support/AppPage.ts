@@ -1,13 +1,16 @@
 import type {FrameLocator, Locator, Page} from '@playwright/test';
 
+type ControlRole = 'link' | 'menuitem' | 'radio' | 'switch' | 'textbox';
 type TabName = 'All' | 'OTP' | 'Suspicious' | 'Review' | 'Safe';
 
 /** The app's own screens. */
 export class AppPage {
+  readonly root: Locator;
   private readonly frame: FrameLocator;
 
   constructor(page: Page) {
     this.frame = page.frameLocator('iframe[title="Textward"]');
+    this.root = this.frame.locator('body');
   }
 
   getButton(name: string | RegExp): Locator {
@@ -19,7 +22,7 @@ export class AppPage {
     return this.frame.getByText(text, {exact: true}).filter({visible: true});
   }
 
-  getControl(role: 'switch' | 'radio' | 'textbox', name: string): Locator {
+  getControl(role: ControlRole, name: string): Locator {
     return this.frame.getByRole(role, {name});
   }
 
@@ -30,6 +33,16 @@ export class AppPage {
   /** Returns the inbox row whose preview contains `previewText`. */
   getThreadRow(previewText: string): Locator {
     return this.frame.getByRole('button', {name: previewText});
+  }
+
+  async search(query: string): Promise<void> {
+    await this.frame.getByRole('searchbox').fill(query);
+  }
+
+  /** Chooses an item from the overflow menu of the current screen. */
+  async selectMenuItem(name: string): Promise<void> {
+    await this.getButton('More options').click();
+    await this.getControl('menuitem', name).click();
   }
 
   /** Opens, from the Inbox, the detail of the thread's newest message. */

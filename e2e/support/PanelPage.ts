@@ -16,14 +16,28 @@ export class PanelPage {
     await this.root.getByRole('button', {name, exact: true}).click();
   }
 
+  async setSwitch(name: string, isOn: boolean): Promise<void> {
+    await this.root.getByRole('switch', {name, exact: true}).setChecked(isOn);
+  }
+
   async setOnline(isOnline: boolean): Promise<void> {
-    await this.root.getByRole('switch', {name: 'Online'}).setChecked(isOnline);
+    await this.setSwitch('Online', isOnline);
   }
 
   async setRoleHeld(isHeld: boolean): Promise<void> {
-    await this.root
-      .getByRole('switch', {name: 'Default SMS app'})
-      .setChecked(isHeld);
+    await this.setSwitch('Default SMS app', isHeld);
+  }
+
+  async setStoreReads(label: 'Fails' | 'Hangs after 5 pages'): Promise<void> {
+    await this.root.getByLabel('Reading texts').selectOption({label});
+  }
+
+  /** Selects an option of the Display section, which relaunches the app. */
+  async setDisplay(fieldName: string, label: string): Promise<void> {
+    await Promise.all([
+      this.root.page().waitForEvent('load'),
+      this.root.getByLabel(fieldName).selectOption({label}),
+    ]);
   }
 
   /** Returns the line that counts the rows of the system store. */

@@ -50,10 +50,7 @@ export const test = base.extend<Fixtures>({
   completeOnboarding: ({app, phone}, provide) =>
     provide(async () => {
       await app.getButton('Make Textward my SMS app').click();
-      await phone.answerPrompt(/default SMS app/, 'Set as default');
-      await phone.answerPrompt(/SMS messages/, 'Allow');
-      await phone.answerPrompt(/contacts/, 'Allow');
-      await phone.answerPrompt(/notifications/, 'Allow');
+      await phone.grantAccess();
       await app.getButton('Not now').click();
       await expect(app.getTab('All')).toBeVisible();
     }),
