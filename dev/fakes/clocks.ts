@@ -12,7 +12,7 @@ export interface ManualClock extends Clock {
   getNextDueTime(): number;
 }
 
-export interface OffsetClock extends Clock {
+interface OffsetClock extends Clock {
   /** Adds `durationMs` to the offset and fires the timers that become due. */
   advance(durationMs: number): void;
   getOffsetMs(): number;

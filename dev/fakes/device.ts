@@ -7,9 +7,9 @@ import type {
 import type {FakeContext} from './context';
 import {DEFAULT_SUBSCRIPTION_ID} from './systemStore';
 
-export type PromptName = 'role' | PermissionName;
+type PromptName = 'role' | PermissionName;
 /** A prompt without an entry stays open until `answerPrompt`. */
-export type PromptAnswers = Partial<Record<PromptName, boolean>>;
+type PromptAnswers = Partial<Record<PromptName, boolean>>;
 export type Device = ReturnType<typeof createDevice>;
 
 type DeviceMethods = Pick<

@@ -1,7 +1,7 @@
 import type {Logger} from '../../src/native/adapters';
 import type {FakeContext} from './context';
 
-export interface LoggedError {
+interface LoggedError {
   operation: string;
   error: unknown;
 }

@@ -4,7 +4,7 @@ import type {Device} from './device';
 import type {StoreRow} from './messageTable';
 import {getStoreKey, type SystemStore} from './systemStore';
 
-export interface Transmission extends SendRequest {
+interface Transmission extends SendRequest {
   date: number;
 }
 

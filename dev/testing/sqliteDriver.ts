@@ -7,7 +7,7 @@ import type {
   SqlValue,
 } from '../../src/native/adapters';
 
-export interface SqliteDriver extends SqlDriver {
+interface SqliteDriver extends SqlDriver {
   /** Ends the open connection as process death does: its pending and later calls never settle. */
   terminateConnection(): void;
   /** Runs one statement outside the app's connection and returns its rows. */

@@ -19,7 +19,7 @@ import {
 } from './threadRows';
 
 /** Selects the messages that are not awaiting deletion. `clauses` starts with a condition on `m`. */
-export async function selectMessages(
+async function selectMessages(
   database: Database,
   clauses: string,
   parameters: SqlValue[],

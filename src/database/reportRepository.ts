@@ -2,7 +2,7 @@ import type {SubmitReportRequest} from '../domain/api/submitReport';
 import type {Database} from './createDatabase';
 import {createStatement} from './statements';
 
-export type UploadState = 'queued' | 'sent' | 'failed';
+type UploadState = 'queued' | 'sent' | 'failed';
 
 export interface ReportJob {
   id: number;
@@ -13,7 +13,7 @@ export interface ReportJob {
   nextAttemptAt: number;
 }
 
-export interface ReportStatus {
+interface ReportStatus {
   uploadState: UploadState;
   willRetry: boolean;
 }

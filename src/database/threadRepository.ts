@@ -30,7 +30,7 @@ export interface ThreadCursor extends Cursor {
   isPinned: boolean;
 }
 
-export type TabCounts = Record<InboxTab, number>;
+type TabCounts = Record<InboxTab, number>;
 
 const FLAG_COLUMNS = {
   archived: 'is_archived',
@@ -38,7 +38,7 @@ const FLAG_COLUMNS = {
   isMuted: 'is_muted',
 } as const;
 
-export type ThreadFlag = keyof typeof FLAG_COLUMNS;
+type ThreadFlag = keyof typeof FLAG_COLUMNS;
 
 /** Lists pinned threads first, then newest first. */
 export async function listThreads(

@@ -5,7 +5,7 @@ import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
 import {createBulkStatements, createStatement} from './statements';
 import {buildSummaryStatements} from './threadSummaries';
 
-export interface OutdatedMessage {
+interface OutdatedMessage {
   id: number;
   threadId: string;
   address: string;

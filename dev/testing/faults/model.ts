@@ -8,7 +8,7 @@ export type Model = ReturnType<typeof createModel>;
 export type ContentKey = string;
 
 /** An action is `uncertain` when it rejected or its process died, so either outcome is correct. */
-export interface Intent<Value> {
+interface Intent<Value> {
   key: ContentKey;
   value: Value | 'uncertain';
 }
@@ -20,7 +20,7 @@ interface Send {
   retryCount: number;
 }
 
-export interface Announcement {
+interface Announcement {
   threadId: string;
   channel: NotificationChannel;
   /** The number of notifications that had been posted when the text arrived. */

@@ -3,9 +3,9 @@ import {millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
 export const TIERS = ['basic', 'trial', 'pro', 'expired'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export const PROVISIONAL_DURATION_MS = 72 * millisecondsInHour;
+const PROVISIONAL_DURATION_MS = 72 * millisecondsInHour;
 
-export interface TierState {
+interface TierState {
   /** The tier that the server last reported. */
   tier: Tier;
   expiresAt: number | null;

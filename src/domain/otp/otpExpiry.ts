@@ -1,6 +1,6 @@
 const ESTIMATED_EXPIRY_SECONDS = 10 * 60;
 
-export interface OtpExpiry {
+interface OtpExpiry {
   /** Milliseconds since the epoch. */
   expiresAt: number;
   durationMs: number;

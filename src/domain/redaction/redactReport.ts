@@ -7,7 +7,7 @@ import {redactText} from './redactText';
 const SENDER_MASK = '***';
 const VISIBLE_SENDER_LENGTH = 2;
 
-export interface ReportDraft {
+interface ReportDraft {
   text: string;
   sender: string;
   otpCode: string | null;

@@ -1,4 +1,4 @@
-export type MessagingErrorCode =
+type MessagingErrorCode =
   | 'roleRequired'
   | 'roleRequiredToBlock'
   | 'importIncomplete'

@@ -17,7 +17,7 @@ import {requireRole} from './requireRole';
 
 export type SendService = ReturnType<typeof createSendService>;
 
-export interface OutgoingText {
+interface OutgoingText {
   address: string;
   body: string;
   /** Defaults to the SIM that the thread last used. */

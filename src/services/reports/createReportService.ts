@@ -21,7 +21,7 @@ import type {ServiceContext} from '../serviceContext';
 
 export type ReportService = ReturnType<typeof createReportService>;
 
-export interface ReportInput {
+interface ReportInput {
   suggestedCategory: Category;
   note: string;
 }

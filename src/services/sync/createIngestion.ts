@@ -35,7 +35,7 @@ import {
 
 export type Ingestion = ReturnType<typeof createIngestion>;
 
-export interface BatchResult {
+interface BatchResult {
   /** The `beforeDate` of the next batch, or `MIN_DATE` at the end of the table. */
   minDate: number;
   rowCount: number;
