@@ -114,7 +114,7 @@ describe('the stored verdict', () => {
 });
 
 describe('the notification', () => {
-  test('gains the purpose and guidance silently, without the code', async () => {
+  test('gains the purpose and guidance', async () => {
     const app = await createTrialApp();
 
     await receiveText(app, {body: BODIES.otp});
@@ -124,7 +124,22 @@ describe('the notification', () => {
     expect(notification.lines[0].text).toContain(
       'Payment code. Do not share it.',
     );
+  });
+
+  test('still hides the code', async () => {
+    const app = await createTrialApp();
+
+    await receiveText(app, {body: BODIES.otp});
+
+    const [notification] = app.phone.shade.getNotifications();
     expect(JSON.stringify(notification)).not.toContain(OTP_CODE);
+  });
+
+  test('is updated silently', async () => {
+    const app = await createTrialApp();
+
+    await receiveText(app, {body: BODIES.otp});
+
     expect(app.phone.shade.getAlertCount()).toBe(1);
   });
 
