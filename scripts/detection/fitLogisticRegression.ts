@@ -9,18 +9,18 @@ export interface Example {
 
 const ITERATION_COUNT = 200;
 const LEARNING_RATE = 0.5;
-const L2_PENALTY = 0.1;
 const EPSILON = 1e-8;
 
-/** Fits L2-regularized weights by full-batch AdaGrad, which needs no random numbers. */
+/** Fits one weight per entry of `l2Penalties` by full-batch AdaGrad, which needs no random numbers. */
 export function fitLogisticRegression(
   examples: Example[],
-  featureCount: number,
+  l2Penalties: number[],
 ): Float64Array {
-  const weights = new Float64Array(featureCount);
-  const squaredGradientSums = new Float64Array(featureCount);
+  const weights = new Float64Array(l2Penalties.length);
+  const squaredGradientSums = new Float64Array(l2Penalties.length);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    computeGradient(examples, weights).forEach((gradient, index) => {
+    const gradients = computeGradients(examples, weights, l2Penalties);
+    gradients.forEach((gradient, index) => {
       const squaredSum = (squaredGradientSums[index] ?? 0) + gradient ** 2;
       squaredGradientSums[index] = squaredSum;
       weights[index] =
@@ -31,11 +31,14 @@ export function fitLogisticRegression(
   return weights;
 }
 
-function computeGradient(
+function computeGradients(
   examples: Example[],
   weights: Float64Array,
+  l2Penalties: number[],
 ): Float64Array {
-  const gradient = weights.map(weight => L2_PENALTY * weight);
+  const gradients = weights.map(
+    (weight, index) => (l2Penalties[index] ?? 0) * weight,
+  );
   for (const {
     featureIndexes,
     featureValue,
@@ -49,8 +52,8 @@ function computeGradient(
     const probability = 1 / (1 + Math.exp(-weightSum * featureValue));
     const step = importance * (probability - Number(isPositive)) * featureValue;
     for (const index of featureIndexes) {
-      gradient[index] = (gradient[index] ?? 0) + step;
+      gradients[index] = (gradients[index] ?? 0) + step;
     }
   }
-  return gradient;
+  return gradients;
 }

@@ -1,6 +1,7 @@
 import {
   extractFeatures,
   getFeatureValue,
+  isPhraseGroupFeature,
 } from '../../functions/src/classifier/wording/extractFeatures';
 import type {
   WordingModel,
@@ -23,6 +24,7 @@ interface TrainingMessage {
   messageClass: MessageClass;
   /** Sent from a phone number or e-mail address, or a friend's link. */
   isFromStranger: boolean;
+  hasLink: boolean;
 }
 
 type Target = Pick<Example, 'isPositive' | 'importance'>;
@@ -32,8 +34,10 @@ const GENERAL_TARGETS: Record<MessageClass, Target> = {
   scam: {isPositive: true, importance: 1},
   promo: {isPositive: false, importance: 0.7},
   service: {isPositive: false, importance: 4},
-  personal: {isPositive: false, importance: 1},
+  personal: {isPositive: false, importance: 0.5},
 };
+/** Scams that ask for money or a call, with no link, are scarce too. */
+const LINKLESS_SCAM_TARGET: Target = {isPositive: true, importance: 8};
 
 /** What other senders' wording means from a stranger: a company's advertising is then a weak sign of a scam. */
 const STRANGER_TARGETS: Record<MessageClass, Target> = {
@@ -47,6 +51,9 @@ const HONEST_STRANGER_TARGET: Target = {isPositive: false, importance: 8};
 
 /** A rarer feature is noise, or a name from a single message. */
 const MIN_MESSAGE_COUNT = 3;
+const PHRASE_GROUP_L2_PENALTY = 0.04;
+/** The penalty of a word feature whose inverse document frequency is 1. */
+const WORD_L2_PENALTY = 2.5;
 const MIN_WEIGHT = 0.05;
 const WEIGHT_DECIMAL_COUNT = 2;
 
@@ -54,12 +61,19 @@ const WEIGHT_DECIMAL_COUNT = 2;
 export function trainWordingModels(rows: ScamRow[]): WordingModels {
   const messages = removeDuplicates(rows.map(toTrainingMessage));
   return {
-    general: trainModel(
-      messages,
-      message => GENERAL_TARGETS[message.messageClass],
-    ),
+    general: trainModel(messages, getGeneralTarget),
     stranger: trainModel(messages, getStrangerTarget),
   };
+}
+
+function getGeneralTarget({
+  messageClass,
+  isFromStranger,
+  hasLink,
+}: TrainingMessage): Target {
+  return messageClass === 'scam' && isFromStranger && !hasLink
+    ? LINKLESS_SCAM_TARGET
+    : GENERAL_TARGETS[messageClass];
 }
 
 function getStrangerTarget({
@@ -80,11 +94,13 @@ function toTrainingMessage(row: ScamRow): TrainingMessage {
     toClassificationInput({...row, text}),
   );
   const messageClass = getMessageClass(row);
-  const isPersonalLink = messageClass === 'personal' && webLinks.length > 0;
+  const hasLink = webLinks.length > 0;
+  const isPersonalLink = messageClass === 'personal' && hasLink;
   return {
     features: extractFeatures(tokens),
     messageClass,
     isFromStranger: isPersonalLink || isStranger(senderRole),
+    hasLink,
   };
 }
 
@@ -101,7 +117,8 @@ function trainModel(
   messages: TrainingMessage[],
   getTarget: (message: TrainingMessage) => Target,
 ): WordingModel {
-  const vocabulary = buildVocabulary(messages);
+  const messageCounts = countMessagesByFeature(messages);
+  const vocabulary = [...messageCounts.keys()];
   const indexByFeature = new Map(
     vocabulary.map((feature, index) => [feature, index]),
   );
@@ -112,7 +129,10 @@ function trainModel(
     featureValue: getFeatureValue(message.features.length),
     ...getTarget(message),
   }));
-  const weights = fitLogisticRegression(examples, vocabulary.length);
+  const l2Penalties = [...messageCounts].map(([feature, messageCount]) =>
+    getL2Penalty(feature, messageCount / (messages.length + 1)),
+  );
+  const weights = fitLogisticRegression(examples, l2Penalties);
   return new Map(
     vocabulary
       .map(
@@ -126,13 +146,27 @@ function trainModel(
   );
 }
 
-function buildVocabulary(messages: TrainingMessage[]): string[] {
+/**
+ * Common words reflect the style of a source, so they are penalized most. This equals scaling each
+ * feature by its inverse document frequency. `messageShare` must be below 1.
+ */
+function getL2Penalty(feature: string, messageShare: number): number {
+  return isPhraseGroupFeature(feature)
+    ? PHRASE_GROUP_L2_PENALTY
+    : WORD_L2_PENALTY / Math.log(messageShare) ** 2;
+}
+
+/** Returns the features that at least `MIN_MESSAGE_COUNT` messages have, in sorted order. */
+function countMessagesByFeature(
+  messages: TrainingMessage[],
+): Map<string, number> {
   const messageCounts = new Map<string, number>();
-  for (const feature of messages.flatMap(({features}) => features)) {
+  for (const feature of messages.flatMap(({features}) => features).sort()) {
     messageCounts.set(feature, (messageCounts.get(feature) ?? 0) + 1);
   }
-  return [...messageCounts]
-    .filter(([, messageCount]) => messageCount >= MIN_MESSAGE_COUNT)
-    .map(([feature]) => feature)
-    .sort();
+  return new Map(
+    [...messageCounts].filter(
+      ([, messageCount]) => messageCount >= MIN_MESSAGE_COUNT,
+    ),
+  );
 }

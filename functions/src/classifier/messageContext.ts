@@ -2,57 +2,73 @@ import {
   isStranger,
   type SenderRole,
 } from '../../../src/domain/risk/getSenderRole';
-import type {MessageAnalysis} from '../../../src/domain/risk/messageAnalysis';
+import {parseHost} from '../../../src/domain/risk/hosts/parseHost';
+import type {
+  ClassifiedLink,
+  MessageAnalysis,
+} from '../../../src/domain/risk/messageAnalysis';
 
 /** Where a message sends its reader. A scam needs a destination that the scammer controls. */
 type Destination =
+  | 'baitSite'
   | 'unknownSite'
-  | 'redirect'
+  | 'businessSite'
+  | 'shortener'
   | 'namedSite'
   | 'callback'
   | 'officialSite'
   | 'none';
 
 /**
- * Every value is under the review threshold, so context alone never warns. The `redirect` values
+ * Every value is under the review threshold, so context alone never warns. The `shortener` values
  * offset the 30 points that the signals give to a shortened link.
  */
 const POINTS: Record<SenderRole, Record<Destination, number>> = {
   email: {
+    baitSite: 25,
     unknownSite: 25,
-    redirect: 15,
+    businessSite: 25,
+    shortener: 15,
     namedSite: 15,
     callback: 15,
     officialSite: -10,
     none: 0,
   },
   phone: {
+    baitSite: 20,
     unknownSite: 10,
-    redirect: 0,
+    businessSite: 10,
+    shortener: 0,
     namedSite: 5,
-    callback: 0,
+    callback: 10,
     officialSite: -25,
     none: -10,
   },
   unverified: {
-    unknownSite: -10,
-    redirect: -20,
-    namedSite: -15,
+    baitSite: 10,
+    unknownSite: 5,
+    businessSite: -10,
+    shortener: -15,
+    namedSite: -25,
     callback: -5,
-    officialSite: -35,
-    none: -25,
+    officialSite: -45,
+    none: -45,
   },
   registered: {
-    unknownSite: -10,
-    redirect: -25,
-    namedSite: -25,
+    baitSite: 10,
+    unknownSite: 0,
+    businessSite: -15,
+    shortener: -25,
+    namedSite: -35,
     callback: -25,
-    officialSite: -40,
-    none: -35,
+    officialSite: -50,
+    none: -50,
   },
   contact: {
+    baitSite: -15,
     unknownSite: -25,
-    redirect: -35,
+    businessSite: -35,
+    shortener: -35,
     namedSite: -35,
     callback: -35,
     officialSite: -40,
@@ -81,11 +97,7 @@ function getDestination({
   callbackAddress,
 }: MessageAnalysis): Destination {
   if (unverifiedLinks.length > 0) {
-    return unverifiedLinks.every(
-      ({hostClass}) => hostClass === 'shortener' || hostClass === 'chat',
-    )
-      ? 'redirect'
-      : 'unknownSite';
+    return classifyUnverifiedLinks(unverifiedLinks);
   }
   if (webLinks.some(({hostClass}) => hostClass === 'senderOwned')) {
     return 'namedSite';
@@ -94,4 +106,34 @@ function getDestination({
     return 'callback';
   }
   return webLinks.length > 0 ? 'officialSite' : 'none';
+}
+
+function classifyUnverifiedLinks(links: ClassifiedLink[]): Destination {
+  if (links.some(isBaitLink)) {
+    return 'baitSite';
+  }
+  if (links.every(({hostClass}) => hostClass === 'shortener')) {
+    return 'shortener';
+  }
+  return links.every(isBusinessLink) ? 'businessSite' : 'unknownSite';
+}
+
+/** Whether the host is a business's own shortener or has a subdomain, which throwaway hosts rarely do. */
+function isBusinessLink({host, hostClass}: ClassifiedLink): boolean {
+  const {prefix, name} = parseHost(host);
+  return (
+    hostClass === 'businessShortener' ||
+    (hostClass === 'unknown' && prefix !== name)
+  );
+}
+
+/** Whether the host is deceptive, or is named like parcel-redelivery.example or securepay.example. */
+function isBaitLink({host, hostClass}: ClassifiedLink): boolean {
+  if (hostClass === 'unknown' || hostClass === 'lowCost') {
+    const {name, baitWordCount} = parseHost(host);
+    return baitWordCount > 0 || name.includes('-');
+  }
+  return (
+    hostClass === 'lookalike' || hostClass === 'highAbuse' || hostClass === 'ip'
+  );
 }

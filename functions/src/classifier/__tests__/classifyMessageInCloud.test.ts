@@ -22,6 +22,15 @@ describe('scams', () => {
     );
   });
 
+  it.each([
+    'Stuck in a meeting and need a discreet favor. Buy two Apple gift cards and text me the codes, I will reimburse you',
+    'Your antivirus was renewed for $379.99. To cancel this charge call 202-555-0119 today',
+  ])('warns on a request without a link: %s', text => {
+    expect(classifyMessageInCloud({...STRANGER, text}).reasons).toContain(
+      'scam_wording',
+    );
+  });
+
   it('quotes the words that read like a scam', () => {
     const {reasons, reasonEvidence} = classifyMessageInCloud({
       ...STRANGER,

@@ -16,6 +16,12 @@ it('ignores numbers, punctuation and masks', () => {
   );
 });
 
+it('applies the weight of a phrase group to words that have no weight', () => {
+  const model = new Map([['g:urgency', 2]]);
+
+  expect(scoreWording(model, ['account', 'blocked'])).toBeGreaterThan(0);
+});
+
 it('finds the run of words with the highest weight', () => {
   expect(
     findStrongestPhrase(MODEL, ['hello', 'claim', 'your', 'prize', 'hello']),

@@ -1,0 +1,32 @@
+import {analyzeMessage} from '../../../../src/domain/risk/analyzeMessage';
+import {getContextPoints} from '../messageContext';
+
+function getLinkPoints(link: string) {
+  return getContextPoints(
+    analyzeMessage({
+      text: `More at ${link}`,
+      sender: 'Notice',
+      isKnownSender: false,
+    }),
+  );
+}
+
+it.each(['orlavin-depot.com', 'secureorlavin.com'])(
+  'scores the bait host %s above a plain host',
+  link => {
+    expect(getLinkPoints(link)).toBeGreaterThan(getLinkPoints('orlavin.com'));
+  },
+);
+
+it.each(['orlv.io/k82', 'shop.orlavin.com'])(
+  'scores the business link %s below a plain host',
+  link => {
+    expect(getLinkPoints(link)).toBeLessThan(getLinkPoints('orlavin.com'));
+  },
+);
+
+it('scores a bait host the same beside a business link', () => {
+  expect(getLinkPoints('orlv.io/k82 or orlavin-depot.com')).toBe(
+    getLinkPoints('orlavin-depot.com'),
+  );
+});
