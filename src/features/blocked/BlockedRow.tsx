@@ -41,7 +41,7 @@ export function BlockedRow({thread}: {thread: Thread}) {
           <AppText
             variant="subtitle"
             weight={isUnread ? 'bold' : undefined}
-            numberOfLines={1}>
+            numberOfLines={2}>
             {name}
           </AppText>
           <AppText variant="detail" tone={isUnread ? 'primary' : 'neutral'}>

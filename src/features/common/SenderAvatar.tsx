@@ -9,8 +9,8 @@ import type {Category} from '../../domain/verdict';
 import {Avatar} from '../../shared/components/Avatar';
 
 interface SenderAvatarProps {
-  thread: Pick<Thread, 'id' | 'displayName' | 'photoUri' | 'participants'>;
-  /** The category of the message shown beside it. A warning category colours a sender who is not a contact. */
+  thread: Thread;
+  /** Defaults to the category of the newest received text. A warning colours a sender who is not a contact. */
   category?: Category;
   size?: number;
 }
@@ -25,7 +25,11 @@ function getSenderIcon(address: string, category?: Category): LucideIcon {
     : User;
 }
 
-export function SenderAvatar({thread, category, size}: SenderAvatarProps) {
+export function SenderAvatar({
+  thread,
+  category = thread.lastIncomingCategory ?? undefined,
+  size,
+}: SenderAvatarProps) {
   const {id, displayName, photoUri, participants} = thread;
   if (participants.length > 0) {
     return <Avatar name={id} icon={Users} size={size} />;

@@ -24,14 +24,22 @@ export const THREAD_ACTION_ICONS = {
 
 export type ThreadAction = keyof typeof THREAD_ACTION_ICONS;
 
+/** Returns null when no thread has a received text, since only such a text can be unread. */
+function getReadAction(threads: Thread[]) {
+  if (threads.some(thread => thread.unreadCount > 0)) {
+    return 'markRead';
+  }
+  return threads.some(thread => thread.lastIncomingCategory !== null)
+    ? 'markUnread'
+    : null;
+}
+
 /** Returns the direction of each toggle. A mixed selection is pinned, muted, marked read or archived. */
 export function getToggleActions(threads: Thread[]) {
   return {
     pin: threads.every(thread => thread.isPinned) ? 'unpin' : 'pin',
     mute: threads.every(thread => thread.isMuted) ? 'unmute' : 'mute',
-    read: threads.every(thread => thread.unreadCount === 0)
-      ? 'markUnread'
-      : 'markRead',
+    read: getReadAction(threads),
     archive: threads.every(thread => thread.archived) ? 'unarchive' : 'archive',
   } as const;
 }

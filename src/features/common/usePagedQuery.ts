@@ -36,6 +36,7 @@ export function usePagedQuery<Item, PageCursor>(
   fetchPage: (cursor: PageCursor | null) => Promise<Page<Item, PageCursor>>,
 ) {
   type ListPage = LoadedPage<Item, PageCursor>;
+  const firstPageRequest: PageRequest<PageCursor> = {index: 0, cursor: null};
   // Two lists with the same `queryKey` have different visible pages, so they share no cache.
   const listId = useId();
   const [visiblePageIndex, setVisiblePageIndex] = useState(0);
@@ -44,7 +45,7 @@ export function usePagedQuery<Item, PageCursor>(
     useInfiniteQuery({
       queryKey: [...queryKey, listId],
       queryFn: (context): ListPage | Promise<ListPage> => {
-        const {index, cursor} = context.pageParam as PageRequest<PageCursor>;
+        const {index, cursor} = context.pageParam;
         const cachedPage = context.client.getQueryData<InfiniteData<ListPage>>(
           context.queryKey,
         )?.pages[index];
@@ -52,7 +53,7 @@ export function usePagedQuery<Item, PageCursor>(
           ? {...cachedPage, isStale: true}
           : fetchPage(cursor);
       },
-      initialPageParam: {index: 0, cursor: null} as PageRequest<PageCursor>,
+      initialPageParam: firstPageRequest,
       getNextPageParam: ({nextCursor}, pages) =>
         nextCursor === null ? null : {index: pages.length, cursor: nextCursor},
       placeholderData: keepPreviousData,
@@ -74,12 +75,17 @@ export function usePagedQuery<Item, PageCursor>(
     }
   }, [data, needsRefetch, refetch]);
 
-  // A query has one fetch at a time: cancelling a refetch would leave the loaded pages stale.
-  async function fetchNextPageAfterRefetch() {
-    if (isRefetching) {
-      await refetch({cancelRefetch: false});
-    }
-    await fetchNextPage({cancelRefetch: false});
+  // A query has one fetch at a time, so a refetch can absorb or cancel the request for a page.
+  async function fetchUntilPageAdded(): Promise<void> {
+    const pageCount = data?.pages.length;
+    let result;
+    do {
+      result = await fetchNextPage({cancelRefetch: false});
+    } while (
+      result.isSuccess &&
+      result.hasNextPage &&
+      result.data.pages.length === pageCount
+    );
   }
 
   return {
@@ -89,7 +95,7 @@ export function usePagedQuery<Item, PageCursor>(
     retry: () => void refetch(),
     loadNextPage: () => {
       if (hasNextPage) {
-        void fetchNextPageAfterRefetch();
+        void fetchUntilPageAdded();
       }
     },
     /** Call on scroll with the index in `items` of a visible item. A negative index counts as 0. */

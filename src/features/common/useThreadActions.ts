@@ -2,7 +2,6 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {InboxTab} from '../../domain/thread';
 import type {MenuAction} from '../../shared/components/ActionMenu';
-import {showToast} from '../../shared/components/showToast';
 import {useServices} from './ServicesContext';
 import {THREAD_ACTION_ICONS, type ThreadAction} from './threadActions';
 import {useArchiveThreads} from './useArchiveThreads';
@@ -25,27 +24,20 @@ export function useThreadActions(tab: InboxTab) {
           onComplete?.();
         });
       }
-      async function markUnread(): Promise<void> {
-        await threads.markUnread(threadIds);
-        const updatedThreads = await threads.getThreads(threadIds);
-        if (updatedThreads.some(thread => thread.unreadCount === 0)) {
-          showToast({text: t('common.threads.nothingToMarkUnread')});
-        }
-      }
       const handlers: Record<ThreadAction, () => void> = {
         pin: () => runUpdate(() => threads.setPinned(threadIds, true)),
         unpin: () => runUpdate(() => threads.setPinned(threadIds, false)),
         mute: () => runUpdate(() => threads.setMuted(threadIds, true)),
         unmute: () => runUpdate(() => threads.setMuted(threadIds, false)),
         markRead: () => runUpdate(() => threads.markRead(threadIds)),
-        markUnread: () => runUpdate(markUnread),
+        markUnread: () => runUpdate(() => threads.markUnread(threadIds)),
         archive: () => archiveThreads(threadIds, true, onComplete),
         unarchive: () => archiveThreads(threadIds, false, onComplete),
         delete: () => deleteThreads(threadIds, onComplete),
       };
       handlers[action]();
     },
-    [archiveThreads, deleteThreads, runAction, t, threads],
+    [archiveThreads, deleteThreads, runAction, threads],
   );
 
   function createMenuAction(

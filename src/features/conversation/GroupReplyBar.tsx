@@ -65,8 +65,9 @@ function MemberRow({address, onPress}: {address: string; onPress: () => void}) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
 });

@@ -96,6 +96,7 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
+      gap: spacing.sm,
       marginTop: spacing.lg,
       paddingTop: spacing.sm,
       borderTopWidth: 1,

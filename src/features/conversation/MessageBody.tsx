@@ -46,6 +46,7 @@ export function MessageBody({
   return (
     <>
       <AppText
+        accessibilityHint={t(`conversation.direction.${direction}`)}
         accessibilityActions={[
           {name: 'longpress', label: t('conversation.showDetails')},
         ]}

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 32,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   pressed: {opacity: 0.7},
 });

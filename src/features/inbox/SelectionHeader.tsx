@@ -31,10 +31,10 @@ export function SelectionHeader({tab}: {tab: InboxTab}) {
     thread => thread.lastMessageId === null,
   );
 
-  function createActions(actions: ThreadAction[]) {
-    return actions.map(action =>
-      createMenuAction(action, selectedIds, clearSelection),
-    );
+  function createActions(actions: (ThreadAction | null)[]) {
+    return actions
+      .filter(action => action !== null)
+      .map(action => createMenuAction(action, selectedIds, clearSelection));
   }
 
   return (

@@ -44,7 +44,10 @@ export const SwipeableThreadRow = memo(function SwipeableThreadRow({
   const styles = useStyles(createStyles);
   const threadId = summary.thread.id;
   const toggles = getToggleActions([summary.thread]);
-  const actions: ThreadAction[] = [...Object.values(toggles), 'delete'];
+  const actions: ThreadAction[] = [
+    ...Object.values(toggles).filter(action => action !== null),
+    'delete',
+  ];
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The panes mount at the first swipe, which keeps scrolling cheap.
   const [hasSwiped, setHasSwiped] = useRecyclingState(false, [threadId]);

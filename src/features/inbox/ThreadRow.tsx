@@ -12,7 +12,7 @@ import {
   View,
   type AccessibilityProps,
 } from 'react-native';
-import {isWarned, type Message} from '../../domain/message';
+import {isWarned} from '../../domain/message';
 import {findMatchRanges} from '../../domain/text/findMatchRanges';
 import type {ThreadSummary} from '../../domain/thread';
 import type {Category} from '../../domain/verdict';
@@ -32,6 +32,9 @@ import {DraftPreview} from './DraftPreview';
 import {getDraftLabel, getMessagePreview} from './getMessagePreview';
 import {SelectedAvatar} from './SelectedAvatar';
 
+/** At larger sizes the time would cut off the name. */
+const MAX_TIME_FONT_SCALE = 1.3;
+
 interface ThreadRowProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -46,9 +49,11 @@ interface ThreadRowProps extends Pick<
   onToggleSelection?: (threadId: string) => void;
 }
 
-/** An outgoing message has no verdict, so a reply never labels its recipient as safe. */
-function getCategory(message: Message): Category | undefined {
-  return message.direction === 'in' ? message.displayedCategory : undefined;
+/** An outgoing message has no verdict, so a reply keeps the category of the text that it answers. */
+function getCategory({thread, message}: ThreadSummary): Category | undefined {
+  return message.direction === 'in'
+    ? message.displayedCategory
+    : (thread.lastIncomingCategory ?? undefined);
 }
 
 export const ThreadRow = memo(function ThreadRow({
@@ -73,8 +78,8 @@ export const ThreadRow = memo(function ThreadRow({
   // An unread message or a failed send matters more than a draft.
   const showsDraft =
     thread.draft !== '' && !searchTerms && !isUnread && !hasFailed;
-  const category = getCategory(message);
-  const isWarnedCode = category === 'otp' && isWarned(message);
+  const category = getCategory({thread, message});
+  const isWarnedCode = message.displayedCategory === 'otp' && isWarned(message);
   const markers = [
     searchTerms &&
       thread.archived && {Icon: Archive, label: t('inbox.archived.title')},
@@ -149,6 +154,7 @@ export const ThreadRow = memo(function ThreadRow({
           ))}
           <AppText
             variant="caption"
+            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
             tone={isUnread ? 'primary' : 'neutral'}
             weight={isUnread ? 'bold' : undefined}>
             {time}
@@ -169,7 +175,7 @@ export const ThreadRow = memo(function ThreadRow({
               style={styles.text}
             />
           )}
-          {category && <CategoryChip category={category} />}
+          {category && !hasFailed && <CategoryChip category={category} />}
           {hasFailed && (
             <AppText variant="caption" weight="bold" tone="suspicious">
               {t('inbox.row.notSent')}

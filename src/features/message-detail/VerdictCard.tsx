@@ -22,6 +22,9 @@ const SOURCE_ICONS = {
   trusted: UserCheck,
 };
 
+/** At larger sizes the confidence would leave no width for the category. */
+const MAX_CONFIDENCE_FONT_SCALE = 1.2;
+
 interface VerdictCardProps {
   message: Message;
   onUndoOverride: () => void;
@@ -63,8 +66,15 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
         </View>
         {hasConfidence && (
           <View accessible style={styles.confidence}>
-            <AppText variant="headline">{confidence}</AppText>
-            <AppText variant="caption" tone="neutral">
+            <AppText
+              variant="headline"
+              maxFontSizeMultiplier={MAX_CONFIDENCE_FONT_SCALE}>
+              {confidence}
+            </AppText>
+            <AppText
+              variant="caption"
+              tone="neutral"
+              maxFontSizeMultiplier={MAX_CONFIDENCE_FONT_SCALE}>
               {t('messageDetail.confidence')}
             </AppText>
           </View>

@@ -9,8 +9,8 @@ const PAGE_COUNT = 20;
 const ITEM_COUNT = PAGE_COUNT * PAGE_SIZE;
 const MIDDLE_INDEX = ITEM_COUNT / 2;
 
-/** Loads every page of a list of ascending numbers, and stops at `MIDDLE_INDEX`. */
-async function renderScrolledList() {
+/** Loads the first page of a list of ascending numbers. */
+async function renderList() {
   const queryClient = createQueryClient({logError: jest.fn()});
   let numbers = Array.from({length: ITEM_COUNT}, (_, index) => index);
   const fetchPage = jest.fn(async cursor =>
@@ -28,13 +28,10 @@ async function renderScrolledList() {
     performAction(() => result.current.setVisibleIndex(index));
 
   await scrollTo(0);
-  while (result.current.hasNextPage) {
-    await performAction(result.current.loadNextPage);
-  }
-  await scrollTo(MIDDLE_INDEX);
-  fetchPage.mockClear();
 
   return {
+    result,
+    queryClient,
     fetchPage,
     scrollTo,
     getItems: () => result.current.items,
@@ -45,6 +42,35 @@ async function renderScrolledList() {
     },
   };
 }
+
+/** Loads every page, and stops at `MIDDLE_INDEX`. */
+async function renderScrolledList() {
+  const list = await renderList();
+  while (list.result.current.hasNextPage) {
+    await performAction(list.result.current.loadNextPage);
+  }
+  await list.scrollTo(MIDDLE_INDEX);
+  list.fetchPage.mockClear();
+  return list;
+}
+
+test('the next page loads when a change interrupts its fetch', async () => {
+  const list = await renderList();
+  await performAction(() => {
+    list.result.current.loadNextPage();
+    return list.queryClient.invalidateQueries();
+  });
+  expect(list.getItems()).toHaveLength(2 * PAGE_SIZE);
+});
+
+test('the next page loads when it is requested during a refetch', async () => {
+  const list = await renderList();
+  await performAction(() => {
+    void list.queryClient.invalidateQueries();
+    list.result.current.loadNextPage();
+  });
+  expect(list.getItems()).toHaveLength(2 * PAGE_SIZE);
+});
 
 test('a change reads three pages, however many are loaded', async () => {
   const list = await renderScrolledList();

@@ -139,7 +139,15 @@ describe('links', () => {
 describe('content', () => {
   it('gives each bubble of a group its category chip', async () => {
     await openConversation({rows: buildRows(3)});
+    await screen.findByText('Message 0');
     expect(screen.getAllByText('Safe')).toHaveLength(3);
+  });
+
+  it('tells a screen reader which bubbles are outgoing', async () => {
+    await openConversation({
+      rows: [buildRow(), buildRow({box: 'sent', body: 'Yes'})],
+    });
+    expect(screen.getByHintText('From you')).toHaveTextContent('Yes');
   });
 
   it('labels an empty body', async () => {

@@ -47,8 +47,6 @@ export const common = {
   threads: {
     pinned: 'Pinned',
     muted: 'Muted',
-    nothingToMarkUnread:
-      'A conversation needs a received text to be marked unread.',
     archived_one: 'Conversation archived',
     archived_other: '{{count}} conversations archived',
     unarchived_one: 'Conversation moved to Inbox',

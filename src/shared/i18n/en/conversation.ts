@@ -28,6 +28,7 @@ export const conversation = {
   jumpToNewest: 'Go to newest message',
   showDetails: 'Show details',
   showDetailsOf: '{{summary}}, {{time}}. Show details',
+  direction: {in: 'Received', out: 'From you'},
   emptyBody: 'Empty message',
   showAll: 'Show all',
   showLess: 'Show less',
