@@ -31,6 +31,7 @@ const FRESH_INSTALL_STATE: DeviceState = {
   hasContactsPermission: false,
   areNotificationsEnabled: false,
   regionCode: 'US',
+  is24HourClock: false,
   sims: [
     {
       subscriptionId: DEFAULT_SUBSCRIPTION_ID,

@@ -21,6 +21,8 @@ export type DeviceState = {
   areNotificationsEnabled: boolean;
   /** Upper-case ISO 3166-1 code of the SIM, else the network, else the locale. */
   regionCode: string;
+  /** The system's time format setting, which `Intl` does not follow. */
+  is24HourClock: boolean;
   sims: Sim[];
 };
 

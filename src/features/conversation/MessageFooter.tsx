@@ -21,6 +21,7 @@ export function MessageFooter({message, onOpenDetail}: MessageFooterProps) {
   const isIncoming = message.direction === 'in';
   const status = getDeliveryStatus(message);
   const isFailed = status === 'failed';
+  const is24HourClock = useDeviceState(state => state.is24HourClock);
   const sim = useDeviceState(({sims}) =>
     sims.length > 1
       ? sims.find(
@@ -29,7 +30,7 @@ export function MessageFooter({message, onOpenDetail}: MessageFooterProps) {
       : undefined,
   );
   const time = [
-    formatClockTime(message.timestamp),
+    formatClockTime(message.timestamp, is24HourClock),
     sim && t('common.sim', {slotNumber: sim.slotIndex + 1}),
   ]
     .filter(Boolean)

@@ -69,10 +69,11 @@ export const ThreadRow = memo(function ThreadRow({
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const regionCode = useDeviceState(state => state.regionCode);
+  const is24HourClock = useDeviceState(state => state.is24HourClock);
 
   const name = getThreadName(thread, regionCode);
   const preview = getMessagePreview(message, searchTerms ?? [], t);
-  const time = formatListTime(message.timestamp, today);
+  const time = formatListTime(message.timestamp, today, is24HourClock);
   const isUnread = searchTerms ? !message.read : thread.unreadCount > 0;
   const hasFailed = message.status === 'failed';
   // An unread message or a failed send matters more than a draft.

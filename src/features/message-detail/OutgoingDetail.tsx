@@ -20,7 +20,7 @@ import {DetailRow} from './DetailRow';
 
 export function OutgoingDetail({message}: {message: Message}) {
   const {t} = useTranslation();
-  const regionCode = useDeviceState(state => state.regionCode);
+  const {regionCode, is24HourClock} = useDeviceState(state => state);
   const status = getDeliveryStatus(message);
   const messageType = message.isMms
     ? t('messageDetail.outgoing.mms')
@@ -54,7 +54,7 @@ export function OutgoingDetail({message}: {message: Message}) {
         title={t('messageDetail.outgoing.time')}
         detail={t('messageDetail.dateAndTime', {
           date: formatDate(message.timestamp),
-          time: formatClockTime(message.timestamp),
+          time: formatClockTime(message.timestamp, is24HourClock),
         })}
       />
       <DetailRow

@@ -10,7 +10,7 @@ import {useDeviceState} from '../common/useDeviceState';
 /** Names the sender and the time, which a bubble inside a group does not show. */
 export function ReceiptLine({message}: {message: Message}) {
   const {t} = useTranslation();
-  const regionCode = useDeviceState(state => state.regionCode);
+  const {regionCode, is24HourClock} = useDeviceState(state => state);
   return (
     <AppText
       variant="caption"
@@ -20,7 +20,7 @@ export function ReceiptLine({message}: {message: Message}) {
       {t('messageDetail.received', {
         sender: getSenderName(message, regionCode),
         date: formatDate(message.timestamp),
-        time: formatClockTime(message.timestamp),
+        time: formatClockTime(message.timestamp, is24HourClock),
       })}
     </AppText>
   );

@@ -16,6 +16,7 @@ const UNREAD_DEVICE_STATE: DeviceState = {
   hasContactsPermission: false,
   areNotificationsEnabled: false,
   regionCode: '',
+  is24HourClock: false,
   sims: [],
 };
 

@@ -8,11 +8,6 @@ import {i18n} from '../i18n/i18n';
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_HOUR = 60;
 
-// Only the hour cycle comes from Intl: a cached formatter would miss a time zone change.
-const IS_TWELVE_HOUR_LOCALE =
-  new Intl.DateTimeFormat(undefined, {hour: 'numeric'}).resolvedOptions()
-    .hour12 === true;
-
 function isWithinPastWeek(dayCount: number): boolean {
   return dayCount > 0 && dayCount < DAYS_PER_WEEK;
 }
@@ -23,12 +18,12 @@ function formatShortDate(timestamp: number, now: number): string {
     : formatDate(timestamp);
 }
 
-/** "21:40" or "9:40 PM", by default as the device's locale prefers. */
+/** "21:40" or "9:40 PM" */
 export function formatClockTime(
   timestamp: number,
-  isTwelveHourClock = IS_TWELVE_HOUR_LOCALE,
+  is24HourClock: boolean,
 ): string {
-  return format(timestamp, isTwelveHourClock ? 'h:mm a' : 'H:mm');
+  return format(timestamp, is24HourClock ? 'H:mm' : 'h:mm a');
 }
 
 /** "3 Mar 2026" */
@@ -37,10 +32,14 @@ export function formatDate(timestamp: number): string {
 }
 
 /** The clock time today, "Sat" within a week, else "3 Mar" or "3 Mar 2025". */
-export function formatListTime(timestamp: number, now: number): string {
+export function formatListTime(
+  timestamp: number,
+  now: number,
+  is24HourClock: boolean,
+): string {
   const dayCount = differenceInCalendarDays(now, timestamp);
   if (dayCount === 0) {
-    return formatClockTime(timestamp);
+    return formatClockTime(timestamp, is24HourClock);
   }
   return isWithinPastWeek(dayCount)
     ? format(timestamp, 'EEE')

@@ -150,6 +150,16 @@ describe('content', () => {
     expect(screen.getByHintText('From you')).toHaveTextContent('Yes');
   });
 
+  it('follows a change of the system time format', async () => {
+    const app = await openMessage({
+      date: new Date(2026, 2, 3, 21, 5).getTime(),
+    });
+    await performAction(() =>
+      app.phone.changeSystemSettings({is24HourClock: true}),
+    );
+    expect(await screen.findByText('21:05')).toBeOnTheScreen();
+  });
+
   it('labels an empty body', async () => {
     await openMessage({body: null});
     expect(screen.getByText('Empty message')).toBeOnTheScreen();

@@ -11,22 +11,20 @@ const parseLocalTime = text => new Date(text).getTime();
 const now = parseLocalTime('2026-03-18T14:30');
 
 test.each([
-  ['2026-03-18T21:05', false, '21:05'],
-  ['2026-03-18T00:00', false, '0:00'],
-  ['2026-03-18T21:05', true, '9:05 PM'],
-  ['2026-03-18T00:00', true, '12:00 AM'],
+  ['2026-03-18T21:05', true, '21:05'],
+  ['2026-03-18T00:00', true, '0:00'],
+  ['2026-03-18T21:05', false, '9:05 PM'],
+  ['2026-03-18T00:00', false, '12:00 AM'],
 ])(
-  'formatClockTime shows %s with isTwelveHourClock %s as "%s"',
-  (time, isTwelveHourClock, expected) => {
-    expect(formatClockTime(parseLocalTime(time), isTwelveHourClock)).toBe(
-      expected,
-    );
+  'formatClockTime shows %s with is24HourClock %s as "%s"',
+  (time, is24HourClock, expected) => {
+    expect(formatClockTime(parseLocalTime(time), is24HourClock)).toBe(expected);
   },
 );
 
 test('formatListTime shows the clock time from the start of today', () => {
   const timestamp = parseLocalTime('2026-03-18T00:00');
-  expect(formatListTime(timestamp, now)).toBe(formatClockTime(timestamp));
+  expect(formatListTime(timestamp, now, true)).toBe('0:00');
 });
 
 test.each([
@@ -36,7 +34,7 @@ test.each([
   ['2025-12-31T20:00', '31 Dec 2025'],
   ['2026-03-20T08:00', '20 Mar'],
 ])('formatListTime shows %s as "%s"', (time, expected) => {
-  expect(formatListTime(parseLocalTime(time), now)).toBe(expected);
+  expect(formatListTime(parseLocalTime(time), now, true)).toBe(expected);
 });
 
 test.each([
