@@ -24,6 +24,7 @@ export function Panel({isOpen, onClose}: Props) {
           <h1>Textward preview</h1>
           <p className="hint">
             The real app on a simulated Android phone. No text is really sent.
+            Set it up on the phone, then receive a sample text.
           </p>
         </div>
         <button

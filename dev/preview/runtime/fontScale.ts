@@ -34,9 +34,14 @@ function getScaledStyle(props: TextProps, fontScale: number) {
 
 /** Reduces the font size from `fontSize` until one line of text fits `element`. */
 function shrinkToFit(element: HTMLElement, fontSize: number): void {
+  const text = document.createRange();
+  text.selectNodeContents(element);
   for (let size = fontSize; size >= MIN_FITTED_FONT_SIZE; size -= 0.5) {
     element.style.fontSize = `${size}px`;
-    if (element.scrollWidth <= element.clientWidth) {
+    if (
+      text.getBoundingClientRect().width <=
+      element.getBoundingClientRect().width
+    ) {
       return;
     }
   }

@@ -5,6 +5,7 @@
   display: flex;
   flex-direction: column;
   height: 100%;
+  overflow: clip;
 }
 
 * {

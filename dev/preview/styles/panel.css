@@ -2,11 +2,12 @@
   display: flex;
   flex: 0 1 720px;
   min-width: 0;
-  height: min(100%, 864px);
+  max-height: 100vh;
 }
 
 .panel {
   flex: 1;
+  padding-block: 18px;
   overflow-y: auto;
   scrollbar-width: thin;
 }

@@ -36,7 +36,12 @@ export function OnboardingIllustration() {
               size={TILE_SIZE}
               shape="circle"
             />
-            <CodeText code={EXAMPLE_CODE} size="small" style={styles.texts} />
+            <CodeText
+              allowFontScaling={false}
+              code={EXAMPLE_CODE}
+              size="small"
+              style={styles.texts}
+            />
             <Copy size={20} color={colors.primary} />
           </Card>
         </FadeInView>

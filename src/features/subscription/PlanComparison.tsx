@@ -6,7 +6,7 @@ import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import type {Theme} from '../../shared/theme/theme';
 import {useTheme} from '../../shared/theme/ThemeProvider';
-import {spacing} from '../../shared/theme/tokens';
+import {LIMITED_FONT_SCALE, spacing} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
 
 const FEATURES = [
@@ -30,8 +30,7 @@ export function PlanComparison() {
               variant="caption"
               weight="bold"
               tone={tier === 'pro' ? 'primary' : 'neutral'}
-              numberOfLines={1}
-              adjustsFontSizeToFit>
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {t(`subscription.tier.${tier}`)}
             </AppText>
           </View>
@@ -79,5 +78,5 @@ const createStyles = ({colors}: Theme) =>
     header: {justifyContent: 'flex-end'},
     divided: {borderTopWidth: 1, borderTopColor: colors.border},
     feature: {flex: 1},
-    cell: {width: 44, alignItems: 'center'},
+    cell: {width: 48, alignItems: 'center'},
   });

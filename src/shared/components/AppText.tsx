@@ -1,7 +1,14 @@
 import {Text, type TextProps, type TextStyle} from 'react-native';
 import type {Tone} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
-import {fontWeights, typography, type TextVariant} from '../theme/tokens';
+import {
+  fontWeights,
+  LIMITED_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../theme/tokens';
+
+const LARGE_VARIANTS: readonly TextVariant[] = ['code', 'display', 'headline'];
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,6 +29,9 @@ export function AppText({
   const {colors, tones} = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : undefined
+      }
       {...textProps}
       style={[
         typography[variant],

@@ -1,5 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type {Tone} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
 import {MIN_TOUCH_TARGET, radii, spacing} from '../theme/tokens';
@@ -7,6 +13,8 @@ import type {Action} from './action';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {TONE_ICONS} from './toneIcons';
+
+const MIN_MESSAGE_WIDTH = 160;
 
 interface BannerProps {
   text: string;
@@ -28,6 +36,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const {color, container} = useTheme().tones[tone];
+  const {fontScale} = useWindowDimensions();
   const Icon = icon ?? TONE_ICONS[tone];
   return (
     <View
@@ -36,6 +45,7 @@ export function Banner({
       <View
         style={[
           styles.message,
+          {flexBasis: MIN_MESSAGE_WIDTH * fontScale},
           !action && styles.textOnly,
           secondaryAction && styles.fullRow,
         ]}>
@@ -75,7 +85,6 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -109,9 +109,12 @@ const createStyles = ({colors}: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
       borderRadius: radii.md,
+      // Every variant has the border, so that buttons side by side are equally high.
+      borderWidth: 1,
+      borderColor: 'transparent',
     },
     large: {minHeight: 52},
-    outlined: {borderWidth: 1, borderColor: colors.outline},
+    outlined: {borderColor: colors.outline},
     text: {paddingHorizontal: spacing.md},
     pressed: {backgroundColor: colors.pressed},
     pressedFilled: {opacity: 0.88},

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Category} from '../../domain/verdict';
 import {useTheme} from '../theme/ThemeProvider';
-import {radii, spacing} from '../theme/tokens';
+import {LIMITED_FONT_SCALE, radii, spacing} from '../theme/tokens';
 import {AppText} from './AppText';
 import {CATEGORY_ICONS} from './categoryIcons';
 
@@ -13,7 +13,11 @@ export function CategoryChip({category}: {category: Category}) {
   return (
     <View style={[styles.chip, {backgroundColor: container}]}>
       <Icon size={12} color={color} />
-      <AppText variant="caption" weight="bold" tone={category}>
+      <AppText
+        variant="caption"
+        weight="bold"
+        tone={category}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {t(`verdict.category.${category}`)}
       </AppText>
     </View>

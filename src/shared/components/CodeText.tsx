@@ -3,16 +3,24 @@ import {groupCode, spellCode} from '../format/code';
 import {typography} from '../theme/tokens';
 import {AppText, type AppTextProps} from './AppText';
 
-interface CodeTextProps extends Pick<AppTextProps, 'tone' | 'style'> {
+interface CodeTextProps extends Pick<
+  AppTextProps,
+  'tone' | 'style' | 'allowFontScaling'
+> {
   code: string;
   size?: 'large' | 'small';
 }
 
-export function CodeText({code, size = 'large', tone, style}: CodeTextProps) {
+export function CodeText({
+  code,
+  size = 'large',
+  style,
+  ...textProps
+}: CodeTextProps) {
   return (
     <AppText
       variant="code"
-      tone={tone}
+      {...textProps}
       aria-label={spellCode(code)}
       numberOfLines={1}
       adjustsFontSizeToFit

@@ -8,6 +8,8 @@ import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconTile} from './IconTile';
 
+const FLOATING_BUTTON_CLEARANCE = 80;
+
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
@@ -60,6 +62,7 @@ const createStyles = ({colors}: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       padding: spacing.xxl,
+      paddingBottom: FLOATING_BUTTON_CLEARANCE,
     },
     ring: {
       padding: spacing.xl,

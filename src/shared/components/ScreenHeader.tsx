@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../theme/tokens';
+import {LIMITED_FONT_SCALE, spacing} from '../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -40,11 +40,16 @@ export function ScreenHeader({
           role="heading"
           variant={onBack ? 'title' : 'display'}
           numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           adjustsFontSizeToFit={!onBack}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="neutral" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            tone="neutral"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

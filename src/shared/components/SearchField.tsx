@@ -11,7 +11,13 @@ import {
 } from 'react-native';
 import type {Theme} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
-import {MIN_TOUCH_TARGET, radii, spacing, typography} from '../theme/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  typography,
+} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
 import {IconButton} from './IconButton';
 
@@ -38,6 +44,7 @@ export function SearchField({style, ...inputProps}: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         {...inputProps}

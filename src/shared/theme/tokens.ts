@@ -39,6 +39,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The highest font scale of text that is already large or has only one line to fit in. */
+export const LIMITED_FONT_SCALE = 1.4;
+
 export const MIN_TOUCH_TARGET = 48;
 export const DISABLED_OPACITY = 0.45;
 
