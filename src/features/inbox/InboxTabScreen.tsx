@@ -1,5 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {InboxTab} from '../../domain/thread';
+import {canUseSystemStore} from '../../services/device/createDeviceService';
+import {useDeviceState} from '../common/useDeviceState';
 import {LatestCodeCard} from '../otp-hub/LatestCodeCard';
 import {ArchivedLink} from './ArchivedLink';
 import {COMPOSE_BUTTON_CLEARANCE, ComposeButton} from './ComposeButton';
@@ -11,6 +13,7 @@ import {ThreadList} from './ThreadList';
 export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
   const tab = route.name;
   const {selectedIds} = useSelection();
+  const canSend = useDeviceState(canUseSystemStore);
   const header = (
     <>
       {(tab === 'all' || tab === 'otp') && <LatestCodeCard />}
@@ -27,7 +30,7 @@ export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
         emptyState={<InboxEmptyState tab={tab} />}
         bottomPadding={COMPOSE_BUTTON_CLEARANCE}
       />
-      {selectedIds.length === 0 && <ComposeButton />}
+      {canSend && selectedIds.length === 0 && <ComposeButton />}
     </View>
   );
 }

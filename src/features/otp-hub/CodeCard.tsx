@@ -7,7 +7,7 @@ import {IconText} from '../../shared/components/IconText';
 import {IconTile} from '../../shared/components/IconTile';
 import {getSenderName} from '../../shared/format/senderNames';
 import type {Theme} from '../../shared/theme/theme';
-import {spacing} from '../../shared/theme/tokens';
+import {MIN_TOUCH_TARGET, spacing} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {useDeviceState} from '../common/useDeviceState';
@@ -57,7 +57,11 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
           aria-label={`${heading}, ${expiryHint}`}
           accessibilityHint={t('codes.openConversation', {sender})}
           onPress={openConversation}
-          style={({pressed}) => [styles.heading, pressed && styles.dimmed]}>
+          style={({pressed}) => [
+            styles.heading,
+            isBanner && styles.bannerHeading,
+            pressed && styles.dimmed,
+          ]}>
           {isBanner ? (
             <View style={styles.titles}>
               <IconText icon={icon} text={heading} tone={tone} weight="bold" />
@@ -94,7 +98,19 @@ const createStyles = ({colors}: Theme) =>
     content: {gap: spacing.sm, padding: spacing.lg},
     pressed: {backgroundColor: colors.pressed},
     dimmed: {opacity: 0.7},
-    heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    // The negative margins keep the touch target from adding height to the card.
+    heading: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: MIN_TOUCH_TARGET,
+      marginVertical: -spacing.xs,
+    },
+    bannerHeading: {
+      marginTop: -spacing.lg,
+      marginBottom: -spacing.md,
+      paddingVertical: spacing.md,
+    },
     titles: {flex: 1},
     expiryHint: {maxWidth: '50%'},
   });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {receiveText} from '../../../../dev/testing/actions';
 import type {TestAppOptions} from '../../../../dev/testing/createTestApp';
 import {
   ADDRESSES,
@@ -6,7 +7,11 @@ import {
   buildContact,
   buildRow,
 } from '../../../../dev/testing/factories';
-import {navigateTo, renderApp} from '../../../../dev/testing/renderApp';
+import {
+  navigateTo,
+  performAction,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
 import {
   pressControl,
   typeText,
@@ -48,6 +53,14 @@ it('shows the conversation so far with the chosen recipient', async () => {
   await openCompose({rows: [buildRow()], contacts: [buildContact('Inés')]});
   await pressControl(/^Inés/);
   expect(await screen.findByText(BODIES.safe)).toBeOnTheScreen();
+});
+
+it('does not announce an answer in the conversation that it opens', async () => {
+  const app = await openCompose({rows: [buildRow()]});
+  await sendText(ADDRESSES.friend);
+  await screen.findByRole('heading', {name: '(202) 555-0101'});
+  await performAction(() => receiveText(app));
+  expect(app.phone.shade.getNotifications()).toEqual([]);
 });
 
 it('is replaced by the conversation after a send', async () => {

@@ -145,3 +145,9 @@ test('says that a picture message is not downloaded', async () => {
   });
   expect(await screen.findByText(/not downloaded yet/)).toBeOnTheScreen();
 });
+
+test('offers no new message while it cannot send', async () => {
+  await renderApp({deviceState: {isRoleHeld: false}});
+  await screen.findByRole('button', {name: 'Become default'});
+  expect(screen.queryByRole('button', {name: 'New message'})).toBeNull();
+});
