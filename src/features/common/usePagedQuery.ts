@@ -30,10 +30,12 @@ function isNearPage(index: number, visiblePageIndex: number): boolean {
  *
  * A refetch reads only the pages near the index last passed to `setVisibleIndex`, so its
  * cost does not grow with scrolling. The other pages are read when that index nears them.
+ * While not `isEnabled`, the items stay as they are and changes are deferred.
  */
 export function usePagedQuery<Item, PageCursor>(
   queryKey: QueryKey,
   fetchPage: (cursor: PageCursor | null) => Promise<Page<Item, PageCursor>>,
+  {isEnabled = true} = {},
 ) {
   type ListPage = LoadedPage<Item, PageCursor>;
   const firstPageRequest: PageRequest<PageCursor> = {index: 0, cursor: null};
@@ -57,6 +59,7 @@ export function usePagedQuery<Item, PageCursor>(
       getNextPageParam: ({nextCursor}, pages) =>
         nextCursor === null ? null : {index: pages.length, cursor: nextCursor},
       placeholderData: keepPreviousData,
+      enabled: isEnabled,
     });
   const items = useMemo(
     () => data?.pages.flatMap(page => page.items) ?? [],

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -44,14 +45,18 @@ export function SearchResults({query}: {query: string}) {
   const insets = useSafeAreaInsets();
   const today = useToday();
   const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
+  // A search can scan every message, which would delay the screen that covers it.
+  const isFocused = useIsFocused();
   const senders = useQuery({
     queryKey: ['searchThreads', debouncedQuery],
     queryFn: () => search.searchThreads(debouncedQuery),
     placeholderData: keepPreviousData,
+    enabled: isFocused,
   });
   const messages = usePagedQuery(
     ['searchMessages', debouncedQuery],
     (cursor: Cursor | null) => search.searchMessages(debouncedQuery, cursor),
+    {isEnabled: isFocused},
   );
   const searchTerms = getSearchTerms(debouncedQuery);
   const items = [
