@@ -21,6 +21,7 @@ export default defineConfig({
     {
       name: 'accessibility',
       testMatch: 'screens/accessibility.spec.ts',
+      use: {contextOptions: {reducedMotion: 'reduce'}},
       timeout: JOURNEY_TIMEOUT_MS,
     },
     {

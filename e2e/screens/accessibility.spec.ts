@@ -1,5 +1,6 @@
 import {expect, type Locator} from '@playwright/test';
 import axe from 'axe-core';
+import {MIN_TOUCH_TARGET} from '../../src/shared/theme/tokens';
 import {JOURNEYS} from './catalogue';
 import {defineJourneyTest} from './defineJourneyTest';
 
@@ -8,6 +9,11 @@ const CONTEXT = {
   // react-native-web removes the role of a modal while another modal covers it.
   exclude: '[aria-modal]:not([role])',
 };
+
+const CONTROLS =
+  'input, textarea, [role=button], [role=checkbox], [role=menuitem], [role=radio], [role=switch], [role=tab]';
+/** A message's chip reaches its size through `hitSlop`, which react-native-web ignores. */
+const CONTROLS_WITH_HIT_SLOP = '[aria-label$="Show details"]';
 
 const OPTIONS: axe.RunOptions = {
   resultTypes: ['violations'],
@@ -38,12 +44,31 @@ async function findViolations(root: Locator): Promise<string[]> {
   );
 }
 
+/** Returns the label and the size of each control smaller than `MIN_TOUCH_TARGET`. */
+function findSmallControls(root: Locator): Promise<string[]> {
+  return root
+    .locator(`:is(${CONTROLS}):not(${CONTROLS_WITH_HIT_SLOP}):visible`)
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(
+            control =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+          )
+          .map(
+            ({ariaLabel, offsetWidth, offsetHeight}) =>
+              `${ariaLabel}: ${offsetWidth} × ${offsetHeight}`,
+          ),
+      MIN_TOUCH_TARGET,
+    );
+}
+
 for (const journey of JOURNEYS) {
   defineJourneyTest(journey, {
     async inspectScene({app, name, colorScheme}) {
-      expect
-        .soft(await findViolations(app.root), `${name}, ${colorScheme}`)
-        .toEqual([]);
+      const description = `${name}, ${colorScheme}`;
+      expect.soft(await findViolations(app.root), description).toEqual([]);
+      expect.soft(await findSmallControls(app.root), description).toEqual([]);
     },
   });
 }

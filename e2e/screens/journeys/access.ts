@@ -2,6 +2,8 @@ import type {Journey} from '../journey';
 
 export const access: Journey = {
   name: 'access',
+  // A read of the store may be pending when the permission is revoked.
+  expectedError: /requires READ_SMS/,
   async run({app, phone, panel, recordScene}) {
     await app.getButton('Make Textward my SMS app').click();
     await phone.answerPrompt(/default SMS app/, 'Cancel');

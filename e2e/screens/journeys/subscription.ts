@@ -20,7 +20,7 @@ export const subscription: Journey = {
     await app.getButton('Start 14-day trial').click();
     await app.getText('Your 14-day trial has started').waitFor();
     await expireToast();
-    await recordScene('trial', app.getText('Trial: 14 days left'));
+    await recordScene('trial', app.getText(/^Trial: \d+ days left$/));
     await app.getButton('Done').click();
 
     await panel.receiveText('VELBNK', PAYMENT_CODE_BODY);

@@ -4,11 +4,6 @@ export const warnings: Journey = {
   name: 'warnings',
   async run({app, panel, completeOnboarding, recordScene}) {
     await completeOnboarding();
-    await app.openPrivacy();
-    await app.getControl('switch', 'Mistake reports').click();
-    await app.getButton('Back').click();
-    await app.getButton('Back').click();
-
     await panel.pressButton('Scam with a code');
     await app.getThreadRow('771204').click();
     await recordScene('warned-code', app.getButton(/Why\?$/));
@@ -29,7 +24,14 @@ export const warnings: Journey = {
     await app.getButton('Cancel').click();
     await warningBar.click();
     await recordScene('scam-detail', app.getText('Checked on this phone'));
+    await panel.pressButton('Back');
+    await app.getButton('Back').click();
 
+    await app.openPrivacy();
+    await app.getControl('switch', 'Mistake reports').click();
+    await app.getButton('Back').click();
+    await app.getButton('Back').click();
+    await app.openDetail('orl-pay');
     await app.getButton('Report mistake').click();
     await app.getControl('radio', 'Safe').click();
     await recordScene('report', app.getButton('Send report'));

@@ -9,7 +9,7 @@ import {IconTile} from '../../shared/components/IconTile';
 import type {Theme} from '../../shared/theme/theme';
 import {spacing} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
-import {DetailRow} from '../message-detail/DetailRow';
+import {FeatureRow} from '../onboarding/FeatureRow';
 import type {PlanDescription} from './describePlan';
 import {PLAN_STYLES} from './planStyles';
 
@@ -43,7 +43,7 @@ export function PaywallHero({plan, onClose}: PaywallHeroProps) {
       </View>
       {plan.status !== 'basic' && (
         <View aria-live="polite" style={styles.plan}>
-          <DetailRow
+          <FeatureRow
             {...PLAN_STYLES[plan.status]}
             title={plan.title}
             detail={plan.detail}
@@ -60,8 +60,7 @@ const createStyles = ({colors}: Theme) =>
     titles: {marginEnd: spacing.xxl + spacing.sm},
     close: {position: 'absolute', top: spacing.xs, end: spacing.xs},
     plan: {
-      paddingTop: spacing.sm,
-      marginBottom: -spacing.xs,
+      paddingTop: spacing.md,
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },

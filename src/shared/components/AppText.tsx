@@ -8,7 +8,7 @@ import {
   type TextVariant,
 } from '../theme/tokens';
 
-const LARGE_VARIANTS: readonly TextVariant[] = ['code', 'display', 'headline'];
+const LARGE_VARIANTS: readonly TextVariant[] = ['code', 'display'];
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

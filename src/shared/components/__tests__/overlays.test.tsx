@@ -6,9 +6,6 @@ import {showToast} from '../showToast';
 import {ToastHost} from '../ToastHost';
 import {renderComponent} from './renderComponent';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('Dialog', () => {
   function renderDialog() {
     const handlers = {onConfirm: jest.fn(), onCancel: jest.fn()};
