@@ -31,16 +31,32 @@ async function findViolations(root: Locator): Promise<string[]> {
   if (!(await root.evaluate(() => 'axe' in window))) {
     await root.evaluate((_, source) => window.eval(source), axe.source);
   }
-  return root.evaluate(
-    async (_, {context, options}) => {
-      const {violations} = await window.axe.run(context, options);
-      return violations.flatMap(({id, nodes}) =>
-        nodes.map(
-          ({html, failureSummary}) => `${id}: ${html} ${failureSummary}`,
-        ),
+  const {violations, passes} = await root.evaluate(
+    async (element, {context, options}) => {
+      // axe skips the contrast of text below any other element, even the empty toast layer.
+      const emptyLayers = [...element.querySelectorAll('div')].filter(div => {
+        const {pointerEvents, backgroundColor} = getComputedStyle(div);
+        return (
+          div.textContent === '' &&
+          pointerEvents === 'none' &&
+          backgroundColor === 'rgba(0, 0, 0, 0)'
+        );
+      });
+      emptyLayers.forEach(({style}) =>
+        style.setProperty('visibility', 'hidden'),
       );
+      const results = await window.axe.run(context, options);
+      emptyLayers.forEach(({style}) => style.removeProperty('visibility'));
+      return {
+        violations: results.violations,
+        passes: results.passes.map(({id}) => id),
+      };
     },
     {context: CONTEXT, options: OPTIONS},
+  );
+  expect.soft(passes, 'axe measured the contrast').toContain('color-contrast');
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(({html, failureSummary}) => `${id}: ${html} ${failureSummary}`),
   );
 }
 
