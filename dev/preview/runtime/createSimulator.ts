@@ -7,6 +7,7 @@ import {createPersistentPhone} from './createPersistentPhone';
 import {createPreviewAdapters} from './createPreviewAdapters';
 import {createPreviewBackend} from './createPreviewBackend';
 import {createStoreReads} from './createStoreReads';
+import type {InboxSeed} from './inboxes';
 import {hasSavedPhone} from './savedPhone';
 import {
   failWritesWhileDiskFull,
@@ -50,7 +51,14 @@ export async function createSimulator() {
     billing,
     storeReads,
     advanceClock,
-    loadInbox,
+    /** Replaces the phone's messages. After a complete import the database is emptied too, so that the app imports again. */
+    loadInbox: (size: InboxSeed['size']) => {
+      if (services.sync.importStore.getState().status === 'complete') {
+        // Stops the sync triggers synchronously, before the rows change.
+        void services.startup.rebuildDatabase();
+      }
+      loadInbox(size);
+    },
     relaunchApp,
     /** Damages the stored data, then relaunches the app so that it reads it again. */
     injectStorageFault: async (name: StorageFaultName) => {
