@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useServices} from '../common/ServicesContext';
 import {useRunAction} from '../common/useRunAction';
+import {removeSentText} from './removeSentText';
 import {useDraftWriter} from './useDraftWriter';
 
 /** A recipient's thread, with the draft that it had before this screen wrote to it. */
@@ -72,7 +73,7 @@ export function useComposeDraft(threadId: string | null, initialBody: string) {
   /** Leaves in the draft only what was added while `body` was being sent. */
   function clearSentText(): void {
     if (threadId !== null) {
-      saveDraft(threadId, bodyRef.current.replace(body, '').trim());
+      saveDraft(threadId, removeSentText(bodyRef.current, body));
     }
     bodyRef.current = '';
     setBody('');

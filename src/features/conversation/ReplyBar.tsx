@@ -5,6 +5,7 @@ import {useServices} from '../common/ServicesContext';
 import {useRunAction} from '../common/useRunAction';
 import {ComposeBar} from '../compose/ComposeBar';
 import {DiscardGuard} from '../compose/DiscardGuard';
+import {removeSentText} from '../compose/removeSentText';
 import {useDraftWriter} from '../compose/useDraftWriter';
 
 interface ReplyBarProps {
@@ -43,13 +44,7 @@ export function ReplyBar({thread: {id, draft}, onSent}: ReplyBarProps) {
 
   async function sendMessage(subscriptionId?: number): Promise<void> {
     await sending.sendMessage({address: id, body, subscriptionId});
-    // Keeps whatever was typed while the send was in flight.
-    const currentBody = bodyRef.current;
-    changeBody(
-      currentBody.startsWith(body)
-        ? currentBody.slice(body.length)
-        : currentBody,
-    );
+    changeBody(removeSentText(bodyRef.current, body));
     onSent();
   }
 
