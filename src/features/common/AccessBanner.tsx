@@ -5,12 +5,14 @@ import {Banner} from '../../shared/components/Banner';
 import {useServices} from './ServicesContext';
 import {useDeviceState} from './useDeviceState';
 import {useRunAction} from './useRunAction';
+import {useSystemSettingsAction} from './useSystemSettingsAction';
 
 /** Explains why texts cannot be sent or received. Renders nothing while they can. */
 export function AccessBanner({style}: {style?: StyleProp<ViewStyle>}) {
   const {t} = useTranslation();
   const {device} = useServices();
   const runAction = useRunAction();
+  const createSettingsAction = useSystemSettingsAction();
   const {isRoleAvailable, isRoleHeld, hasSmsPermission} = useDeviceState(
     state => state,
   );
@@ -23,13 +25,9 @@ export function AccessBanner({style}: {style?: StyleProp<ViewStyle>}) {
     );
   }
 
-  const openSettingsAction = {
-    label: t('common.access.openSettings'),
-    onPress: () =>
-      runAction('openSystemSettings', () =>
-        device.openSystemSettings(isRoleHeld ? 'application' : 'defaultApps'),
-      ),
-  };
+  const openSettingsAction = createSettingsAction(
+    isRoleHeld ? 'application' : 'defaultApps',
+  );
 
   if (!isRoleAvailable) {
     return (

@@ -9,7 +9,7 @@ import {SectionLabel} from '../../shared/components/SectionLabel';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
-import {useRunAction} from '../common/useRunAction';
+import {useSystemSettingsAction} from '../common/useSystemSettingsAction';
 import {NumberNotice} from './NumberNotice';
 import {RecipientRow} from './RecipientRow';
 
@@ -26,8 +26,8 @@ export function RecipientSuggestions({
   onSelect,
 }: RecipientSuggestionsProps) {
   const {t} = useTranslation();
-  const {device, search} = useServices();
-  const runAction = useRunAction();
+  const {search} = useServices();
+  const createSettingsAction = useSystemSettingsAction();
   const {regionCode, hasContactsPermission} = useDeviceState(state => state);
   const matches = useQuery({
     queryKey: ['contactSearch', query],
@@ -72,13 +72,7 @@ export function RecipientSuggestions({
       {!hasContactsPermission && (
         <Banner
           text={t('compose.contactsDenied')}
-          action={{
-            label: t('common.access.openSettings'),
-            onPress: () =>
-              runAction('openSystemSettings', () =>
-                device.openSystemSettings('application'),
-              ),
-          }}
+          action={createSettingsAction('application')}
           style={styles.banner}
         />
       )}

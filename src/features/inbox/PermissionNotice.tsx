@@ -7,6 +7,7 @@ import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
 import {useRunAction} from '../common/useRunAction';
 import {useSettings} from '../common/useSettings';
+import {useSystemSettingsAction} from '../common/useSystemSettingsAction';
 
 const NOTICES = [
   {
@@ -26,8 +27,9 @@ const NOTICES = [
 /** Points out one missing optional permission at a time, until it is granted or dismissed. */
 export function PermissionNotice() {
   const {t} = useTranslation();
-  const {device, settings} = useServices();
+  const {settings} = useServices();
   const runAction = useRunAction();
+  const createSettingsAction = useSystemSettingsAction();
   const deviceState = useDeviceState(state => state);
   const dismissedNotices = useSettings(state => state.dismissedNotices);
   const notice = NOTICES.find(
@@ -42,13 +44,7 @@ export function PermissionNotice() {
     <Banner
       icon={notice.icon}
       text={t(`inbox.permissionNotice.${notice.permission}`)}
-      action={{
-        label: t('common.access.openSettings'),
-        onPress: () =>
-          runAction('openSystemSettings', () =>
-            device.openSystemSettings(notice.settingsScreen),
-          ),
-      }}
+      action={createSettingsAction(notice.settingsScreen)}
       secondaryAction={{
         label: t('inbox.permissionNotice.dismiss'),
         onPress: () =>

@@ -13,6 +13,7 @@ import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
 import {useRunAction} from '../common/useRunAction';
 import {useSettings} from '../common/useSettings';
+import {useSystemSettingsAction} from '../common/useSystemSettingsAction';
 import {RadioRow} from './RadioRow';
 import {SectionNote} from './SectionNote';
 import {SettingsPage} from './SettingsPage';
@@ -25,16 +26,13 @@ const OPTIONS = [
 
 export function NotificationSettingsScreen() {
   const {t} = useTranslation();
-  const {device, notifications} = useServices();
+  const {notifications} = useServices();
   const runAction = useRunAction();
+  const createSettingsAction = useSystemSettingsAction();
   const selectedContent = useSettings(state => state.notificationContent);
   const canNotify = useDeviceState(state => state.areNotificationsEnabled);
 
-  function openSystemSettings() {
-    runAction('openSystemSettings', () =>
-      device.openSystemSettings('notifications'),
-    );
-  }
+  const settingsAction = createSettingsAction('notifications');
 
   return (
     <SettingsPage title={t('settings.notifications.title')}>
@@ -42,10 +40,7 @@ export function NotificationSettingsScreen() {
         <Banner
           tone="review"
           text={t('settings.notifications.disabled')}
-          action={{
-            label: t('common.access.openSettings'),
-            onPress: openSystemSettings,
-          }}
+          action={settingsAction}
           style={styles.banner}
         />
       )}
@@ -76,7 +71,7 @@ export function NotificationSettingsScreen() {
           icon={BellRing}
           title={t('settings.notifications.systemSettings')}
           detail={t('settings.notifications.systemSettingsDetail')}
-          onPress={openSystemSettings}
+          onPress={settingsAction.onPress}
         />
       </RowGroup>
     </SettingsPage>
