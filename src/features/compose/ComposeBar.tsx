@@ -15,10 +15,10 @@ import {
 import {useStyles} from '../../shared/theme/useStyles';
 import {AccessBanner} from '../common/AccessBanner';
 import {useDeviceState} from '../common/useDeviceState';
+import {useExclusiveAction} from '../common/useExclusiveAction';
 import {BottomBar} from './BottomBar';
 import {SegmentCounter} from './SegmentCounter';
 import {SimPicker} from './SimPicker';
-import {useExclusiveAction} from './useExclusiveAction';
 import {useSelectedSim} from './useSelectedSim';
 
 const MAX_INPUT_HEIGHT = 136;

@@ -15,7 +15,7 @@ import {useStyles} from '../../shared/theme/useStyles';
 import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {useDeleteWithUndo} from '../common/useDeleteWithUndo';
-import {useExclusiveAction} from '../compose/useExclusiveAction';
+import {useExclusiveAction} from '../common/useExclusiveAction';
 
 /** Copy, Forward and Delete for the message detail route, which each action closes. */
 export function MessageActions({message}: {message: Message}) {

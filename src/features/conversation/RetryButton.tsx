@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Message} from '../../domain/message';
 import {Button} from '../../shared/components/Button';
 import {useServices} from '../common/ServicesContext';
-import {useExclusiveAction} from '../compose/useExclusiveAction';
+import {useExclusiveAction} from '../common/useExclusiveAction';
 
 /** Sends a failed SMS again. Renders nothing for an MMS, which the app cannot send. */
 export function RetryButton({message}: {message: Message}) {

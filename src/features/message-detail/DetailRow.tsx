@@ -1,37 +1,28 @@
-import type {LucideIcon} from 'lucide-react-native';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../shared/components/AppText';
-import {IconTile} from '../../shared/components/IconTile';
-import type {Tone} from '../../shared/theme/theme';
+import {StyleSheet} from 'react-native';
+import {
+  FeatureRow,
+  type FeatureRowProps,
+} from '../../shared/components/FeatureRow';
 import {spacing} from '../../shared/theme/tokens';
 
-interface DetailRowProps {
-  icon: LucideIcon;
-  tone: Tone;
-  title: string;
-  detail: string;
-}
+/** The detail can quote a message, whose length is unbounded. */
+const MAX_DETAIL_LINE_COUNT = 4;
 
-export function DetailRow({icon, tone, title, detail}: DetailRowProps) {
+type DetailRowProps = Pick<
+  FeatureRowProps,
+  'icon' | 'tone' | 'title' | 'detail'
+>;
+
+export function DetailRow(props: DetailRowProps) {
   return (
-    <View accessible style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <AppText variant="subtitle">{title}</AppText>
-        <AppText variant="detail" tone="neutral" numberOfLines={4}>
-          {detail}
-        </AppText>
-      </View>
-    </View>
+    <FeatureRow
+      {...props}
+      maxDetailLineCount={MAX_DETAIL_LINE_COUNT}
+      style={styles.row}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xs + 2,
-  },
-  texts: {flex: 1},
+  row: {alignItems: 'center', paddingVertical: spacing.xs + 2},
 });

@@ -3,7 +3,7 @@ import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../shared/components/Dialog';
-import {FeatureRow} from './FeatureRow';
+import {FeatureRow} from '../../shared/components/FeatureRow';
 
 const LIMITATIONS = [
   {name: 'rcs', icon: MessageSquareOff},

@@ -6,13 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
+import {FeatureRow} from '../../shared/components/FeatureRow';
 import {Screen} from '../../shared/components/Screen';
 import {spacing} from '../../shared/theme/tokens';
 import {AccessBanner} from '../common/AccessBanner';
 import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
-import {useRunAction} from '../common/useRunAction';
-import {FeatureRow} from './FeatureRow';
+import {useExclusiveAction} from '../common/useExclusiveAction';
 import {LimitationsDialog} from './LimitationsDialog';
 import {OnboardingIllustration} from './OnboardingIllustration';
 
@@ -25,22 +25,16 @@ const FEATURES = [
 export function OnboardingScreen() {
   const {t} = useTranslation();
   const {device, settings} = useServices();
-  const runAction = useRunAction();
+  const {isRunning, run} = useExclusiveAction();
   const isRoleAvailable = useDeviceState(state => state.isRoleAvailable);
-  const [isBusy, setIsBusy] = useState(false);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   // A refusal also ends Onboarding: the Inbox then opens read-only and offers the role again.
   async function completeOnboarding() {
-    setIsBusy(true);
-    try {
-      if (isRoleAvailable) {
-        await device.becomeDefaultApp();
-      }
-      await settings.update({isOnboarded: true});
-    } finally {
-      setIsBusy(false);
+    if (isRoleAvailable) {
+      await device.becomeDefaultApp();
     }
+    await settings.update({isOnboarded: true});
   }
 
   const footer = (
@@ -51,8 +45,8 @@ export function OnboardingScreen() {
         label={t(
           isRoleAvailable ? 'onboarding.becomeDefault' : 'onboarding.continue',
         )}
-        isBusy={isBusy}
-        onPress={() => runAction('completeOnboarding', completeOnboarding)}
+        isBusy={isRunning}
+        onPress={() => run('completeOnboarding', completeOnboarding)}
       />
       <Button
         variant="text"

@@ -11,9 +11,9 @@ import {TextField} from '../../shared/components/TextField';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
+import {useExclusiveAction} from '../common/useExclusiveAction';
 import {useIsOnline} from '../common/useIsOnline';
 import {DiscardGuard} from '../compose/DiscardGuard';
-import {useExclusiveAction} from '../compose/useExclusiveAction';
 import {CategoryPicker} from './CategoryPicker';
 import {ReportPreview} from './ReportPreview';
 

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
+import {FeatureRow} from '../../shared/components/FeatureRow';
 import {Hero} from '../../shared/components/Hero';
 import {IconButton} from '../../shared/components/IconButton';
 import {IconTile} from '../../shared/components/IconTile';
 import type {Theme} from '../../shared/theme/theme';
 import {spacing} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
-import {FeatureRow} from '../onboarding/FeatureRow';
 import type {PlanDescription} from './describePlan';
 import {PLAN_STYLES} from './planStyles';
 

@@ -12,7 +12,7 @@ import {showToast} from '../../shared/components/showToast';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useIsOnline} from '../common/useIsOnline';
-import {useRunAction} from '../common/useRunAction';
+import {useUpdateSettings} from '../settings/useUpdateSettings';
 import {describePlan} from './describePlan';
 import {PaywallHero} from './PaywallHero';
 import {PaywallNotice} from './PaywallNotice';
@@ -22,8 +22,8 @@ import {usePaywallActions, type PaywallAction} from './usePaywallActions';
 
 export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
   const {t} = useTranslation();
-  const {backend, entitlements, purchases, settings, work} = useServices();
-  const runSettingsAction = useRunAction();
+  const {backend, entitlements, purchases, work} = useServices();
+  const updateSettings = useUpdateSettings();
   const isOnline = useIsOnline();
   const {entitlement, now, tier, isCloudOn} = useEntitlement();
   const [hasCloudConsent, setHasCloudConsent] = useState(true);
@@ -58,9 +58,7 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
   function setCloudEnabled(value: boolean): void {
     setHasCloudConsent(value);
     if (isPaid) {
-      runSettingsAction('updateSettings', () =>
-        settings.update({cloudEnabled: value}),
-      );
+      updateSettings({cloudEnabled: value});
     }
   }
 

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useRunAction} from '../common/useRunAction';
+import {useRunAction} from './useRunAction';
 
 /** Like `useRunAction`, but `run` does nothing while its previous action is still running. */
 export function useExclusiveAction() {
