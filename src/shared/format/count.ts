@@ -1,3 +1,5 @@
+import {i18n} from '../i18n/i18n';
+
 const countFormat = new Intl.NumberFormat('en');
 
 /** "1,284" */
@@ -12,5 +14,5 @@ export function formatCompactCount(count: number): string {
   }
   const thousandCount =
     count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000);
-  return `${thousandCount}k`;
+  return i18n.t('common.compactThousands', {thousandCount});
 }

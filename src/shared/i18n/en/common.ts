@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Textward',
+  compactThousands: '{{thousandCount}}k',
   unknownSender: 'Unknown sender',
   back: 'Back',
   cancel: 'Cancel',
