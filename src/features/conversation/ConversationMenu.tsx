@@ -24,7 +24,7 @@ export function ConversationMenu({thread}: {thread: Thread}) {
   const applyChange = useUndoableChange();
   const setBlocked = useSetBlocked();
   const {requestBlock, blockDialog} = useBlockSender();
-  const {createMenuAction} = useThreadActions('all');
+  const {createMenuAction, deletionDialog} = useThreadActions('all');
   const {id, contactId, isBlocked, isTrusted} = thread;
   const toggles = getToggleActions([thread]);
   const goBack = () => navigation.goBack();
@@ -91,6 +91,7 @@ export function ConversationMenu({thread}: {thread: Thread}) {
     <>
       <ActionMenu actions={actions} />
       {blockDialog}
+      {deletionDialog}
     </>
   );
 }
