@@ -5,7 +5,7 @@ import type {Simulator} from './runtime/createSimulator';
 import {SimulatorContext} from './SimulatorContext';
 import {AccessPrompt} from './system/AccessPrompt';
 import {ExternalAppDialogs} from './system/ExternalAppDialogs';
-import {HomeScreen} from './system/HomeScreen';
+import {Launcher} from './system/Launcher';
 import {SettingsDialog} from './system/SettingsDialog';
 import {SystemBars} from './system/SystemBars';
 import {SystemToast} from './system/SystemToast';
@@ -21,7 +21,7 @@ export function PreviewShell({simulator, panelElement}: Props) {
 
   return (
     <SimulatorContext value={simulator}>
-      <HomeScreen />
+      <Launcher />
       <SystemBars onOpenPanel={() => setIsPanelOpen(true)} />
       <ExternalAppDialogs />
       <SettingsDialog />

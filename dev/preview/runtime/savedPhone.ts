@@ -11,7 +11,7 @@ const STORAGE_KEY = 'textward-preview-phone';
  * Stores the inbox as a seed plus the rows changed since. That fits the
  * synchronous `localStorage` at any inbox size, so a reload loses no write.
  */
-export interface SavedPhone {
+interface SavedPhone {
   inboxSeed: InboxSeed;
   /** Keyed by `getRowKey`; null marks a deleted row. */
   changedRows: Record<string, StoreRow | null>;

@@ -1,7 +1,7 @@
 import {createContext, useCallback, useContext, useMemo, useState} from 'react';
 import {useBackHandler} from '../../shared/hooks/useBackHandler';
 
-export interface Selection {
+interface Selection {
   /** Selection mode is on while this is not empty. */
   selectedIds: string[];
   toggleThread: (threadId: string) => void;

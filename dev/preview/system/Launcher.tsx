@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useSimulator} from '../SimulatorContext';
 import {usePhoneTime} from '../usePhoneTime';
 
-export function HomeScreen() {
+export function Launcher() {
   const {phone} = useSimulator();
   const time = usePhoneTime();
   if (phone.isForeground()) {
