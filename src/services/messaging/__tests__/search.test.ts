@@ -47,6 +47,7 @@ describe('text', () => {
 
   test.each([
     ['a blank query', '  '],
+    ['a 100,000-character word', '车'.repeat(100_000)],
     ['SQL syntax', "' OR 1=1 --"],
     [
       '2,000 words',
