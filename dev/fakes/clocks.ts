@@ -1,4 +1,5 @@
 import type {Clock} from '../../src/native/adapters';
+import {REQUEST_TIMEOUT_MS} from '../../src/services/backend/runWithTimeout';
 
 interface Timer {
   dueTime: number;
@@ -13,7 +14,7 @@ export interface ManualClock extends Clock {
 }
 
 interface OffsetClock extends Clock {
-  /** Adds `durationMs` to the offset and fires the timers that become due. */
+  /** Adds `durationMs` to the offset and fires the timers that become due, request timeouts aside. */
   advance(durationMs: number): void;
   getOffsetMs(): number;
 }
@@ -80,6 +81,11 @@ export function createOffsetClock(initialOffsetMs = 0): OffsetClock {
   return {
     now,
     setTimer(callback, delayMs) {
+      // Requests to the emulators take real time, so a jump must not time them out.
+      if (delayMs === REQUEST_TIMEOUT_MS) {
+        const timeout = setTimeout(callback, delayMs);
+        return () => clearTimeout(timeout);
+      }
       const timer = {dueTime: now() + delayMs, callback};
       startTimer(timer);
       return () => cancelTimer(timer);
