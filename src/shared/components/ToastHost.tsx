@@ -57,7 +57,7 @@ function ToastBanner({
       text={text}
       tone={tone}
       action={hidingAction}
-      style={styles.toast}
+      style={[styles.toast, !action && styles.passive]}
     />
   );
 }
@@ -72,4 +72,6 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: FLOATING_SHADOW,
     },
+    // A toast slides across the bottom buttons and must not take their presses.
+    passive: {pointerEvents: 'none'},
   });
