@@ -8,10 +8,10 @@ import type {
   WordingModels,
 } from '../../functions/src/classifier/wording/wordingModel';
 import {extractOtpCode} from '../../src/domain/otp/extractOtpCode';
+import {maskCodes} from '../../src/domain/redaction/maskCodes';
 import {analyzeMessage} from '../../src/domain/risk/analyzeMessage';
 import {isStranger} from '../../src/domain/risk/getSenderRole';
 import {fitLogisticRegression, type Example} from './fitLogisticRegression';
-import {getUploadedText} from './getUploadedText';
 import {
   getMessageClass,
   toClassificationInput,
@@ -89,7 +89,7 @@ function getStrangerTarget({
 }
 
 function toTrainingMessage(row: ScamRow): TrainingMessage {
-  const text = getUploadedText(row.text, extractOtpCode(row.text));
+  const text = maskCodes(row.text, extractOtpCode(row.text));
   const {tokens, senderRole, webLinks} = analyzeMessage(
     toClassificationInput({...row, text}),
   );

@@ -1,11 +1,10 @@
 import {findLinks} from '../links/findLinks';
 import type {TextRange} from '../text/textRange';
 import {createCodePattern} from './createCodePattern';
+import {findNumberRanges} from './findNumberRanges';
 import {foldCharacters} from './foldCharacters';
+import {findRanges, replaceRanges} from './textRanges';
 
-/** Four or more digits, whole or in groups: "482913", "482 913", "4-8-2-9". */
-const NUMBER =
-  /\d(?:[\p{Zs}\p{Pd}\p{Default_Ignorable_Code_Point}]{0,3}\d){3,}/gu;
 /** Six to eight characters, or "X7K-9QP". */
 const SHORT_WORD =
   /(?<![A-Za-z\d])(?:[A-Za-z\d]{6,8}|[A-Z\d]{3,4}-[A-Z\d]{3,4})(?![A-Za-z\d])/g;
@@ -15,6 +14,8 @@ const LINK_TOKEN = /(?<=[/=#])[\w-]{9,}/g;
 const LABELLED_NUMBER = /^[A-Za-z]+\d{4,}$|^\d{1,3}(?:hours|days|mins)$/i;
 /** Group 1 is the scheme and user info, group 2 the host and port. */
 const LINK_AUTHORITY = /^((?:[a-z]+:\/\/)?(?:[^/?#\\]*@)?)([^/?#\\]*)/i;
+/** Neither part of a token nor a separator, so no match includes a host. */
+const HOST_PLACEHOLDER = '\0';
 
 /**
  * Masks `otpCode` everywhere in `text`, and every other code-shaped token outside a link's host.
@@ -23,11 +24,11 @@ const LINK_AUTHORITY = /^((?:[a-z]+:\/\/)?(?:[^/?#\\]*@)?)([^/?#\\]*)/i;
 export function maskCodes(text: string, otpCode: string | null): string {
   const foldedText = foldCharacters(text);
   const hostFreeText = replaceRanges(foldedText, findHostRanges(text), range =>
-    '.'.repeat(range.end - range.start),
+    HOST_PLACEHOLDER.repeat(range.end - range.start),
   );
   const ranges = [
     ...(otpCode ? findRanges(foldedText, createCodePattern(otpCode)) : []),
-    ...findRanges(hostFreeText, NUMBER),
+    ...findNumberRanges(hostFreeText),
     ...findRanges(hostFreeText, SHORT_WORD, isAlphanumericCode),
     ...findRanges(hostFreeText, LINK_TOKEN, isAlphanumericCode),
   ];
@@ -50,29 +51,4 @@ function findHostRanges(text: string): TextRange[] {
     const start = link.start + prefix.length;
     return {start, end: start + host.length};
   });
-}
-
-function findRanges(
-  text: string,
-  pattern: RegExp,
-  isIncluded: (match: string) => boolean = () => true,
-): TextRange[] {
-  return Array.from(text.matchAll(pattern))
-    .filter(([match]) => isIncluded(match))
-    .map(match => ({start: match.index, end: match.index + match[0].length}));
-}
-
-/** `getReplacement` must keep the length of its range; ranges may overlap. */
-function replaceRanges(
-  text: string,
-  ranges: TextRange[],
-  getReplacement: (range: TextRange) => string,
-): string {
-  return ranges.reduce(
-    (result, range) =>
-      result.slice(0, range.start) +
-      getReplacement(range) +
-      result.slice(range.end),
-    text,
-  );
 }

@@ -1,12 +1,13 @@
 import {findLinks} from '../links/findLinks';
 import {removeInvisibleCharacters} from '../text/removeInvisibleCharacters';
 import {createCodePattern} from './createCodePattern';
+import {findNumberRanges} from './findNumberRanges';
 import {foldCharacters} from './foldCharacters';
+import {maskCodes} from './maskCodes';
+import {replaceRanges} from './textRanges';
 
 const MASK = '#';
 const EMAIL_MASK = '[email]';
-/** Four or more digits, including the groups of a card number, phone number or amount. */
-const NUMBER = /\d(?:[\p{Zs}\p{Pd}.,()]{0,3}\d){3,}/gu;
 const HOST_ENDINGS = [
   String.raw`[\p{L}\d]\.\p{L}{2,24}`,
   String.raw`\d(?:\.\d{1,3}){3}`,
@@ -19,7 +20,7 @@ const LINK_TAIL = new RegExp(
 );
 const EMAIL_ADDRESS = /[\w.+-]{1,64}@[\w.-]*\w/g;
 
-/** Reduces links to their host, and masks e-mail addresses, `otpCode` and numbers. */
+/** Reduces links to their host, and masks e-mail addresses, `otpCode`, numbers and code-shaped words. */
 export function redactText(text: string, otpCode: string | null): string {
   const foldedText = removeInvisibleCharacters(foldCharacters(text));
   const linkFreeText = reduceLinks(foldedText.replace(LINK_TAIL, '')).replace(
@@ -29,15 +30,17 @@ export function redactText(text: string, otpCode: string | null): string {
   const codeFreeText = otpCode
     ? linkFreeText.replace(createCodePattern(otpCode), MASK)
     : linkFreeText;
-  return codeFreeText.replace(NUMBER, MASK);
+  const numberFreeText = replaceRanges(
+    codeFreeText,
+    findNumberRanges(codeFreeText),
+    () => MASK,
+  );
+  // A report often concerns a code that was not detected.
+  return maskCodes(numberFreeText, null);
 }
 
 function reduceLinks(text: string): string {
-  return findLinks(text).reduceRight(
-    (result, link) =>
-      result.slice(0, link.start) +
-      (link.kind === 'email' ? EMAIL_MASK : link.host) +
-      result.slice(link.end),
-    text,
+  return replaceRanges(text, findLinks(text), link =>
+    link.kind === 'email' ? EMAIL_MASK : link.host,
   );
 }

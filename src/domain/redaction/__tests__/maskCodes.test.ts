@@ -35,7 +35,29 @@ test.each([
 });
 
 test.each([
+  ['48/29/13', '00/00/00'],
+  ['48/29', '00/00'],
+  ['482.913', '000.000'],
+  ['482,913', '000,000'],
+  ['48:29:13', '00:00:00'],
+  ['482_913', '000_000'],
+  ['482\r\n\r\n913', '000\r\n\r\n000'],
+  ['4 -- 8 -- 2 -- 9', '0 -- 0 -- 0 -- 0'],
+  ['[4] [8] [2] [9]', '[0] [0] [0] [0]'],
+  ['４８２ー９１３', '000ー000'],
+  ['4️⃣8️⃣2️⃣9️⃣', '0️⃣0️⃣0️⃣0️⃣'],
+  ['(202) 555-0143', '(000) 000-0000'],
+])('masks the digit groups of %j', (text, expectedText) => {
+  expect(maskCodes(text, null)).toBe(expectedText);
+});
+
+test('does not join digits across a host', () => {
+  expect(maskCodes('Gate 48, 20min.ch/29', null)).toBe('Gate 48, 20min.ch/29');
+});
+
+test.each([
   'See you at 6:30 on 12/03',
+  'The train leaves at 18:30',
   'Pay within 24hours or be BLOCKED',
   'Open http://203.0.113.9:8080/login',
   'Open paypa1.com',

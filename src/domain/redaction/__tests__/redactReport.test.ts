@@ -20,6 +20,8 @@ test.each([
   ['Paid Rs 5000 on 12/03, seat 123', 'Paid Rs # on 12/03, seat 123'],
   ['Card 4111 1111 1111 1111 used', 'Card # used'],
   ['Call +1 (202) 555-0143 or 202.555.0143', 'Call +# or #'],
+  ['Enter 48/29/13 or 48|29', 'Enter # or #'],
+  ['Acme: HX4R9P at paypa1.com', 'Acme: AA0A0A at paypa1.com'],
   ['رمزك ٤٨٢٩١٣', 'رمزك #'],
   [
     'Open https://user@pay.example.com:8443/a/b?c=d now',
