@@ -1,5 +1,5 @@
-import type {Clock} from '../../src/native/adapters';
-import {REQUEST_TIMEOUT_MS} from '../../src/services/backend/runWithTimeout';
+import type {Clock, Unsubscribe} from '../../src/native/adapters';
+import {deviceClock} from '../../src/native/device/deviceClock';
 
 interface Timer {
   dueTime: number;
@@ -14,7 +14,7 @@ export interface ManualClock extends Clock {
 }
 
 interface OffsetClock extends Clock {
-  /** Adds `durationMs` to the offset and fires the timers that become due, request timeouts aside. */
+  /** Adds `durationMs` to the offset and fires the timers that become due. Timeouts keep running in real time. */
   advance(durationMs: number): void;
   getOffsetMs(): number;
 }
@@ -27,15 +27,18 @@ export function createManualClock(startTime: number): ManualClock {
   let currentTime = startTime;
   let timers: Timer[] = [];
 
+  function setTimer(callback: () => void, delayMs: number): Unsubscribe {
+    const timer = {dueTime: currentTime + Math.max(delayMs, 0), callback};
+    timers = [...timers, timer].sort((a, b) => a.dueTime - b.dueTime);
+    return () => {
+      timers = timers.filter(other => other !== timer);
+    };
+  }
+
   return {
     now: () => currentTime,
-    setTimer(callback, delayMs) {
-      const timer = {dueTime: currentTime + Math.max(delayMs, 0), callback};
-      timers = [...timers, timer].sort((a, b) => a.dueTime - b.dueTime);
-      return () => {
-        timers = timers.filter(other => other !== timer);
-      };
-    },
+    setTimer,
+    startTimeout: setTimer,
     advance(durationMs) {
       const endTime = currentTime + durationMs;
       while (timers[0] && timers[0].dueTime <= endTime) {
@@ -81,15 +84,11 @@ export function createOffsetClock(initialOffsetMs = 0): OffsetClock {
   return {
     now,
     setTimer(callback, delayMs) {
-      // Requests to the emulators take real time, so a jump must not time them out.
-      if (delayMs === REQUEST_TIMEOUT_MS) {
-        const timeout = setTimeout(callback, delayMs);
-        return () => clearTimeout(timeout);
-      }
       const timer = {dueTime: now() + delayMs, callback};
       startTimer(timer);
       return () => cancelTimer(timer);
     },
+    startTimeout: deviceClock.startTimeout,
     advance(durationMs) {
       offsetMs += durationMs;
       [...timeouts.keys()]

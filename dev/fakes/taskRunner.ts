@@ -21,7 +21,7 @@ export function createTaskRunner({clock}: FakeContext, logger: Logger) {
       throw new Error(`No headless task is registered as ${taskName}`);
     }
     await new Promise<void>(resolve => {
-      const cancelTimeout = clock.setTimer(resolve, TASK_TIMEOUT_MS);
+      const cancelTimeout = clock.startTimeout(resolve, TASK_TIMEOUT_MS);
       task(data)
         .catch((error: unknown) => logger.logError(taskName, error))
         .finally(() => {

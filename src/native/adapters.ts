@@ -12,7 +12,7 @@ export interface SqlStatement {
 }
 
 export interface SqlConnection {
-  /** Runs one statement outside a transaction. The caller vouches for `Row`. */
+  /** Runs one statement outside a transaction. `Row` is not validated. */
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   /** Runs all statements in one transaction, rolled back when any fails. */
   executeBatch(statements: SqlStatement[]): Promise<void>;
@@ -87,6 +87,8 @@ export interface Clock {
   now(): number;
   /** Returns a function that cancels the timer. */
   setTimer(callback: () => void, delayMs: number): Unsubscribe;
+  /** A timer that limits a running operation. It counts elapsed time, whatever `now` returns. */
+  startTimeout(callback: () => void, timeoutMs: number): Unsubscribe;
 }
 
 export interface Logger {

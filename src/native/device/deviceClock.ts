@@ -1,9 +1,12 @@
-import type {Clock} from '../adapters';
+import type {Clock, Unsubscribe} from '../adapters';
+
+function setTimer(callback: () => void, delayMs: number): Unsubscribe {
+  const timerId = setTimeout(callback, delayMs);
+  return () => clearTimeout(timerId);
+}
 
 export const deviceClock: Clock = {
   now: () => Date.now(),
-  setTimer(callback, delayMs) {
-    const timerId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timerId);
-  },
+  setTimer,
+  startTimeout: setTimer,
 };

@@ -14,7 +14,7 @@ export async function runWithTimeout<Result>(
   }
   const controller = new AbortController();
   const abortOperation = () => controller.abort();
-  const cancelTimer = clock.setTimer(abortOperation, REQUEST_TIMEOUT_MS);
+  const cancelTimeout = clock.startTimeout(abortOperation, REQUEST_TIMEOUT_MS);
   signal.addEventListener('abort', abortOperation);
   const aborted = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', () =>
@@ -24,7 +24,7 @@ export async function runWithTimeout<Result>(
   try {
     return await Promise.race([aborted, operation(controller.signal)]);
   } finally {
-    cancelTimer();
+    cancelTimeout();
     signal.removeEventListener('abort', abortOperation);
   }
 }
