@@ -13,7 +13,7 @@ import type {Message} from '../../domain/message';
 import {redactReport} from '../../domain/redaction/redactReport';
 import type {Category} from '../../domain/verdict';
 import {TASK_NAMES} from '../../native/taskNames';
-import {isInvalidRequest} from '../backend/BackendError';
+import {hasErrorCode, isInvalidRequest} from '../backend/BackendError';
 import type {BackendClient} from '../backend/createBackendClient';
 import {createUploadQueue} from '../backend/createUploadQueue';
 import {postponeJob} from '../backend/retryDelays';
@@ -61,6 +61,26 @@ export function createReportService(
     return null;
   }
 
+  async function handleFailure(job: ReportJob, error: unknown): Promise<void> {
+    if (hasErrorCode(error, 'cancelled')) {
+      return saveReportAttempt(
+        database,
+        'queued',
+        postponeJob(job, clock.now()),
+      );
+    }
+    if (await network.isOnline()) {
+      logger.logError('uploadReport', error);
+      await saveReportAttempt(
+        database,
+        'failed',
+        isInvalidRequest(error)
+          ? {...job, nextAttemptAt: null}
+          : postponeJob(job, clock.now()),
+      );
+    }
+  }
+
   async function attemptJob(job: ReportJob, signal: AbortSignal) {
     try {
       await client.callFunction({
@@ -74,15 +94,8 @@ export function createReportService(
           areReportsOn(),
       });
     } catch (error) {
-      if (!signal.aborted && (await network.isOnline())) {
-        logger.logError('uploadReport', error);
-        await saveReportAttempt(
-          database,
-          'failed',
-          isInvalidRequest(error)
-            ? {...job, nextAttemptAt: null}
-            : postponeJob(job, clock.now()),
-        );
+      if (!signal.aborted) {
+        await handleFailure(job, error);
       }
       return;
     }

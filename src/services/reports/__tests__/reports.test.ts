@@ -100,3 +100,19 @@ test.each([
   expect(getBodies(app)).toEqual([]);
   expect(app.sql.inspect('SELECT id FROM mistake_reports')).toEqual([]);
 });
+
+test('a report that waits for Undo is not shown as failed', async () => {
+  const app = await createReportingApp();
+  app.phone.setOnline(false);
+  await submitReport(app);
+  const selection = await deleteThread(app);
+  app.phone.setOnline(true);
+  await app.waitUntilIdle();
+
+  await app.services.deletion.undoDeletion(selection);
+
+  expect(await getStatus(app)).toEqual({
+    uploadState: 'queued',
+    willRetry: true,
+  });
+});
