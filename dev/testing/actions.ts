@@ -34,3 +34,8 @@ export async function deleteThread(
   await app.services.deletion.deleteMessages(selection);
   return selection;
 }
+
+/** Replaces a call during which the process dies. */
+export function waitForever(): Promise<never> {
+  return new Promise(() => undefined);
+}

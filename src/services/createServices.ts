@@ -82,7 +82,7 @@ export function createServices(adapters: Adapters) {
   });
   const clipboard = createClipboardService(context);
   const exports = createExportService(context);
-  const codeCleanup = createCodeCleanup(context, storeWriter);
+  const codeCleanup = createCodeCleanup(context, contacts, storeWriter);
   const dataReset = createDataReset(context, {
     clipboard,
     diagnostics,

@@ -7,6 +7,7 @@ import {
 import {setDeletionTime} from '../../database/deletionRepository';
 import {TASK_NAMES} from '../../native/taskNames';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
+import type {ContactService} from '../contacts/createContactService';
 import {canUseSystemStore} from '../device/createDeviceService';
 import type {ServiceContext} from '../serviceContext';
 import type {StoreWriter} from '../sync/createStoreWriter';
@@ -24,13 +25,11 @@ function getDeletionTime({timestamp, otpExpirySeconds}: DeletableCode): number {
 /** Deletes code messages a day after receipt, while `settings.deleteCodesSince` is set. */
 export function createCodeCleanup(
   {clock, database, device, settings, sms, work}: ServiceContext,
+  contacts: ContactService,
   storeWriter: StoreWriter,
 ) {
-  /** Unlike a deletion by the user, this offers no Undo and spares the notifications of newer messages. */
+  /** Unlike a deletion by the user, this offers no Undo and keeps the notifications of newer messages. */
   async function deleteCodes(codes: DeletableCode[]): Promise<void> {
-    if (codes.length === 0 || !canUseSystemStore(await device.refresh())) {
-      return;
-    }
     const messageIds = codes.map(code => code.messageId);
     const threadIds = codes.map(code => code.threadId);
     await setDeletionTime(database, {messageIds, threadIds}, clock.now());
@@ -38,6 +37,22 @@ export function createCodeCleanup(
       await sms.cancelNotification(id, 'codes');
     }
     await storeWriter.flushWrites();
+  }
+
+  async function deleteDueCodes(
+    minTimestamp: number,
+    now: number,
+  ): Promise<void> {
+    const signal = work.getSignal();
+    if (!canUseSystemStore(await device.refresh())) {
+      return;
+    }
+    // A sender may have been saved as a contact while the app was not running.
+    await contacts.refreshContacts();
+    const codes = await listDeletableCodes(database, minTimestamp);
+    if (!signal.aborted) {
+      await deleteCodes(codes.filter(code => getDeletionTime(code) <= now));
+    }
   }
 
   const deleteExpiredCodes = createCoalescedTask(async () => {
@@ -50,16 +65,15 @@ export function createCodeCleanup(
     // A code that arrives after this run is due after this time, so receipt needs no scheduling.
     let nextRunAt = now + CODE_RETENTION_MS;
     await work.run('deleteCodes', async () => {
-      const dueCodes: DeletableCode[] = [];
-      for (const code of await listDeletableCodes(database, deleteCodesSince)) {
-        const deletionTime = getDeletionTime(code);
-        if (deletionTime <= now) {
-          dueCodes.push(code);
-        } else {
-          nextRunAt = Math.min(nextRunAt, deletionTime);
-        }
+      const codes = await listDeletableCodes(database, deleteCodesSince);
+      const deletionTimes = codes.map(getDeletionTime);
+      nextRunAt = Math.min(
+        nextRunAt,
+        ...deletionTimes.filter(time => time > now),
+      );
+      if (deletionTimes.some(time => time <= now)) {
+        await deleteDueCodes(deleteCodesSince, now);
       }
-      await deleteCodes(dueCodes);
     });
     await sms.scheduleTask({
       taskName: TASK_NAMES.deleteExpiredCodes,

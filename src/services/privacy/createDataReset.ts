@@ -22,7 +22,7 @@ interface DataResetDependencies {
 /** Stored from the first step of a wipe to its last, so that the next process can finish it. */
 const WIPE_MARKER_KEY = 'pendingWipe';
 
-/** `processDeliveries` is spared: it retries texts that the system store does not have yet. */
+/** `processDeliveries` is not cancelled: it retries texts that the system store does not have yet. */
 const CANCELLED_TASK_NAMES = Object.values(TASK_NAMES).filter(
   name => name !== TASK_NAMES.processDeliveries,
 );
@@ -90,11 +90,11 @@ export function createDataReset(
     resetDatabase: () =>
       mutex.runExclusive(async () => {
         await work.abort();
-        await deleteDatabase();
-        // The overrides that spared older codes from automatic deletion are gone.
+        // The overrides that exempt older codes from automatic deletion are lost, so the cutoff moves first.
         if (settings.store.getState().deleteCodesSince !== null) {
           await settings.update({deleteCodesSince: clock.now()});
         }
+        await deleteDatabase();
       }),
   };
 }

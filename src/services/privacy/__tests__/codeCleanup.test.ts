@@ -1,4 +1,8 @@
-import {receiveText, resumeApp} from '../../../../dev/testing/actions';
+import {
+  receiveText,
+  resumeApp,
+  waitForever,
+} from '../../../../dev/testing/actions';
 import {createTestApp} from '../../../../dev/testing/createTestApp';
 import {
   ADDRESSES,
@@ -127,6 +131,33 @@ describe('spares', () => {
     const contacts = [buildContact('Noor', ADDRESSES.friend)];
     const app = await receiveWithCleanupOn(BODIES.otp, {contacts});
 
+    await app.advanceTime(2 * DAY_MS);
+
+    expect(listSystemBodies(app)).toEqual([BODIES.otp]);
+  });
+
+  test('a code whose sender was saved as a contact while the app was closed', async () => {
+    const app = await receiveWithCleanupOn(BODIES.otp, {hasUi: false});
+    app.phone.contacts.setContacts([buildContact('Noor')]);
+
+    await app.advanceTime(2 * DAY_MS);
+
+    expect(listSystemBodies(app)).toEqual([BODIES.otp]);
+  });
+
+  test('a marked code when the process dies during a rebuild', async () => {
+    const app = await receiveWithCleanupOn();
+    const [message] = await listMessages(app);
+    await app.services.messages.setOverride(message, 'safe');
+    await app.advanceTime(HOUR_MS);
+    const {deleteDatabase} = app.sql;
+    jest
+      .spyOn(app.sql, 'deleteDatabase')
+      .mockImplementationOnce(() => deleteDatabase().then(waitForever));
+    void app.services.startup.rebuildDatabase();
+    await app.waitUntilIdle();
+
+    await app.relaunch();
     await app.advanceTime(2 * DAY_MS);
 
     expect(listSystemBodies(app)).toEqual([BODIES.otp]);
