@@ -35,7 +35,28 @@ export async function deleteThread(
   return selection;
 }
 
-/** Replaces a call during which the process dies. */
+export async function setOnline(
+  app: TestApp,
+  isOnline: boolean,
+): Promise<void> {
+  app.phone.setOnline(isOnline);
+  await app.waitUntilIdle();
+}
+
+/** Completes Onboarding and resolves as soon as the import has stored its first batch. */
+export async function importFirstBatch({services}: TestApp): Promise<void> {
+  const firstBatch = new Promise<void>(resolve => {
+    services.sync.importStore.subscribe(({importedCount}) => {
+      if (importedCount > 0) {
+        resolve();
+      }
+    });
+  });
+  await services.settings.update({isOnboarded: true});
+  await firstBatch;
+}
+
+/** Stands in for a call that hangs, or during which the process dies. */
 export function waitForever(): Promise<never> {
   return new Promise(() => undefined);
 }

@@ -5,6 +5,7 @@ import {
   type TestApp,
   type TestAppOptions,
 } from './createTestApp';
+import {buildErrorResponse} from './fakeBackend';
 import {listMessages} from './queries';
 
 /** A Basic app with a backend, after its sign-in at launch. */
@@ -30,6 +31,17 @@ export async function createTrialApp(
 export async function subscribeYearly(app: TestApp): Promise<void> {
   await app.services.purchases.subscribe({cloudEnabled: true});
   await app.waitUntilIdle();
+}
+
+/** An app whose purchase fails to verify until `recoverBackend` is called. */
+export async function createProvisionalApp() {
+  const app = await createSignedInApp();
+  const recoverBackend = app.backend.forceResponse(
+    'verifyPurchase',
+    buildErrorResponse('internal'),
+  );
+  await subscribeYearly(app);
+  return {app, recoverBackend};
 }
 
 export async function getNewestMessage(

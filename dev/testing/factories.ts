@@ -3,6 +3,7 @@ import type {StoreRowInput} from '../fakes/systemStore';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** The time at which the clock of every test app starts. */
 export const START_TIME = Date.UTC(2026, 2, 12, 15, 0);

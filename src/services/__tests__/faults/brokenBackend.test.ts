@@ -116,11 +116,20 @@ describe.each([
     expect(await listThreadIds(app)).toEqual([friend, stranger]);
   });
 
-  test('the timeout ends the attempt and keeps the local verdict', async () => {
+  test('the request times out', async () => {
     const app = await startCheck(handleRequest);
 
     await app.advanceTime(REQUEST_TIMEOUT_MS);
-    await app.services.work.waitUntilIdle();
+
+    expect(app.phone.logger.getErrors()).toMatchObject([
+      {error: {code: 'timeout'}},
+    ]);
+  });
+
+  test('the timeout keeps the local verdict and the queued check', async () => {
+    const app = await startCheck(handleRequest);
+
+    await app.advanceTime(REQUEST_TIMEOUT_MS);
 
     expect(await getNewestMessage(app, stranger)).toMatchObject({
       category: 'suspicious',

@@ -1,4 +1,8 @@
-import {deleteThread, receiveText} from '../../../../dev/testing/actions';
+import {
+  deleteThread,
+  receiveText,
+  waitForever,
+} from '../../../../dev/testing/actions';
 import {createTestApp} from '../../../../dev/testing/createTestApp';
 import {
   ADDRESSES,
@@ -11,8 +15,6 @@ import {
 } from '../../../../dev/testing/factories';
 import {createInterceptedApp} from '../../../../dev/testing/faults/createInterceptedApp';
 import {listSystemBodies} from '../../../../dev/testing/queries';
-
-const waitForever = () => new Promise(() => undefined);
 
 test('a deletion completes without the UI when the process dies just after hiding the thread', async () => {
   const app = await createInterceptedApp({rows: [buildRow()]});
@@ -37,7 +39,7 @@ test('Undo is offered without waiting for the notifications to be cancelled', as
   });
 });
 
-test('Undo does not restore a draft that turned out to be sent', async () => {
+test('Undo does not restore a draft that was sent', async () => {
   const app = await createTestApp({rows: [buildRow()], hasUi: false});
   const text = {address: ADDRESSES.friend, body: 'On my way'};
   await app.services.drafts.saveDraft(text.address, text.body);

@@ -83,6 +83,18 @@ describe('a change made in another app', () => {
   });
 });
 
+test('blocked numbers are not copied into the database before Onboarding', async () => {
+  const app = await createTestApp({
+    isOnboarded: false,
+    deviceState: {isRoleHeld: true},
+  });
+  await app.phone.adapters.sms.setNumberBlocked(stranger, true);
+
+  await app.relaunch();
+
+  expect(await listBlockedIds(app)).toEqual([]);
+});
+
 describe('a blocked sender ID', () => {
   test('has its texts stored', async () => {
     const app = await createAppWithBlock(bank);

@@ -43,7 +43,7 @@ describe('the automatic clear', () => {
     expect(app.phone.clipboard.getText()).toBe('');
   });
 
-  test('leaves a newer clip alone in the foreground', async () => {
+  test('keeps a newer clip in the foreground', async () => {
     const app = await copyCode({clipboardAutoClear: true});
 
     app.phone.clipboard.setText('20001');
@@ -52,7 +52,7 @@ describe('the automatic clear', () => {
     expect(app.phone.clipboard.getText()).toBe('20001');
   });
 
-  test('leaves a newly copied word alone after a relaunch', async () => {
+  test('keeps a newly copied word after a relaunch', async () => {
     const app = await copyCode({clipboardAutoClear: true});
     await app.relaunch();
 
@@ -92,4 +92,25 @@ test('copying text cancels the pending clear of a code', async () => {
   await app.advanceTime(HOUR_MS);
 
   expect(app.phone.clipboard.getText()).toBe('See you at lunch');
+});
+
+describe('resetting the clipboard service', () => {
+  test('removes the copied code', async () => {
+    const app = await createTestApp();
+    await app.services.clipboard.copyCode(OTP_CODE);
+
+    await app.services.clipboard.reset();
+
+    expect(app.phone.clipboard.getText()).toBe('');
+  });
+
+  test('keeps a newer clip', async () => {
+    const app = await createTestApp();
+    await app.services.clipboard.copyCode(OTP_CODE);
+    app.phone.adapters.clipboard.setString('Shopping list');
+
+    await app.services.clipboard.reset();
+
+    expect(app.phone.clipboard.getText()).toBe('Shopping list');
+  });
 });

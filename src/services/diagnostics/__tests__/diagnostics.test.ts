@@ -2,7 +2,7 @@ import {createSignedInApp} from '../../../../dev/testing/cloudActions';
 import {
   BODIES,
   buildRow,
-  HOUR_MS,
+  DAY_MS,
   OTP_CODE,
 } from '../../../../dev/testing/factories';
 import {SIGN_IN_DELAY_MS} from '../../startup/createBackendSync';
@@ -47,7 +47,7 @@ test('usage diagnostics are sent at most once a day', async () => {
 
   await relaunchAndSignIn(app);
   expect(getBodies(app)).toHaveLength(1);
-  await app.advanceTime(24 * HOUR_MS);
+  await app.advanceTime(DAY_MS);
   await relaunchAndSignIn(app);
 
   expect(getBodies(app)).toHaveLength(2);

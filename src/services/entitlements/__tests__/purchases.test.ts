@@ -1,4 +1,6 @@
+import {waitForever} from '../../../../dev/testing/actions';
 import {
+  createProvisionalApp,
   createSignedInApp,
   createTrialApp,
   subscribeYearly,
@@ -18,13 +20,6 @@ async function restorePurchase(app) {
   return isFound;
 }
 
-async function createProvisionalApp() {
-  const app = await createSignedInApp();
-  const recoverBackend = forceError(app, 'internal');
-  await subscribeYearly(app);
-  return {app, recoverBackend};
-}
-
 describe('a purchase', () => {
   test('is verified as Pro', async () => {
     const app = await createSignedInApp();
@@ -41,6 +36,18 @@ describe('a purchase', () => {
     await subscribeYearly(app);
 
     expect(getTier(app)).toBe('basic');
+    expect(app.services.settings.store.getState().cloudEnabled).toBe(false);
+  });
+
+  test('that is interrupted by process death keeps declined cloud checks off', async () => {
+    const app = await createSignedInApp();
+    await app.services.settings.update({cloudEnabled: true});
+    app.billing.adapter.purchaseYearly = waitForever;
+
+    void app.services.purchases.subscribe({cloudEnabled: false});
+    await app.waitUntilIdle();
+    await app.relaunch();
+
     expect(app.services.settings.store.getState().cloudEnabled).toBe(false);
   });
 

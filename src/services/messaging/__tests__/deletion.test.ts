@@ -1,9 +1,7 @@
-import {mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {ALL_ACCESS_GRANTED} from '../../../../dev/fakes/device';
 import {
   deleteThread,
+  importFirstBatch,
   receiveText,
   resumeApp,
 } from '../../../../dev/testing/actions';
@@ -22,6 +20,8 @@ import {
   listSystemBodies,
   listThreadIds,
 } from '../../../../dev/testing/queries';
+import {readDatabaseFiles} from '../../../../dev/testing/readDatabaseFiles';
+import {setUpDatabasePath} from '../../../../dev/testing/setUpDatabasePath';
 import {UNDO_DURATION_MS} from '../createDeletionService';
 
 test('hides the thread at once', async () => {
@@ -32,7 +32,7 @@ test('hides the thread at once', async () => {
   expect(await listThreadIds(app)).toEqual([]);
 });
 
-test('leaves the system store alone while Undo is offered', async () => {
+test('leaves the system store unchanged while Undo is offered', async () => {
   const app = await createTestApp({rows: [buildRow()]});
   await deleteThread(app);
 
@@ -83,13 +83,7 @@ test('is refused during an import, whose older messages would restore the thread
     isOnboarded: false,
     deviceState: ALL_ACCESS_GRANTED,
   });
-  const firstBatch = new Promise(resolve => {
-    app.services.sync.importStore.subscribe(
-      ({importedCount}) => importedCount > 0 && resolve(),
-    );
-  });
-  await app.services.settings.update({isOnboarded: true});
-  await firstBatch;
+  await importFirstBatch(app);
 
   await expect(deleteThread(app)).rejects.toMatchObject({
     code: 'importIncomplete',
@@ -106,7 +100,7 @@ test('completes after the process ends during the offer', async () => {
   expect(listSystemBodies(app)).toEqual([]);
 });
 
-test('spares a message that arrives after the swipe', async () => {
+test('keeps a message that arrives after the swipe', async () => {
   const app = await createTestApp({rows: [buildRow()]});
   await deleteThread(app);
 
@@ -117,7 +111,7 @@ test('spares a message that arrives after the swipe', async () => {
   expect(listSystemBodies(app)).toEqual(['After the swipe']);
 });
 
-test('spares a new message that reuses the id of a deleted one', async () => {
+test('keeps a new message that reuses the id of a deleted one', async () => {
   const app = await createTestApp({rows: [buildRow()], hasUi: false});
   await deleteThread(app);
   app.phone.store.deleteRow(app.phone.store.getRows()[0]);
@@ -128,7 +122,7 @@ test('spares a new message that reuses the id of a deleted one', async () => {
   expect(listSystemBodies(app)).toEqual(['Reused id']);
 });
 
-test('deletes the right rows after a renumbering during the offer', async () => {
+test('deletes the selected rows after a renumbering during the offer', async () => {
   const app = await createTestApp({
     rows: [
       buildRow(),
@@ -184,30 +178,20 @@ test.each([
 );
 
 describe('database files', () => {
-  let directory;
-  beforeEach(() => {
-    directory = mkdtempSync(join(tmpdir(), 'textward-'));
-  });
-  afterEach(() => rmSync(directory, {recursive: true}));
-
-  function readFiles() {
-    return readdirSync(directory)
-      .map(name => readFileSync(join(directory, name), 'latin1'))
-      .join('');
-  }
+  const getDatabasePath = setUpDatabasePath();
 
   test('hold no deleted text', async () => {
     const body = 'the spare key is under the flowerpot';
     const app = await createTestApp({
       rows: [buildRow({body})],
-      databasePath: join(directory, 'test.db'),
+      databasePath: getDatabasePath(),
     });
-    expect(readFiles()).toContain(body);
+    expect(readDatabaseFiles(getDatabasePath())).toContain(body);
 
     await deleteThread(app);
     await app.advanceTime(MINUTE_MS);
 
-    expect(readFiles()).not.toContain(body);
+    expect(readDatabaseFiles(getDatabasePath())).not.toContain(body);
     await app.services.dispose();
   });
 });

@@ -9,6 +9,7 @@ import {
   BODIES,
   buildContact,
   buildRow,
+  DAY_MS,
   HOUR_MS,
 } from '../../../../dev/testing/factories';
 import {
@@ -16,8 +17,7 @@ import {
   listMessages,
   listSystemBodies,
 } from '../../../../dev/testing/queries';
-
-const DAY_MS = 24 * HOUR_MS;
+import {TASK_NAMES} from '../../../native/taskNames';
 
 async function receiveWithCleanupOn(body = BODIES.otp, options = {}) {
   const app = await createTestApp(options);
@@ -58,7 +58,7 @@ test.each([
   ['resume', resumeApp],
 ])('deletes on %s when the task has not run', async (_name, openApp) => {
   const app = await receiveWithCleanupOn();
-  await app.phone.adapters.sms.cancelTask('TextwardDeleteExpiredCodes');
+  await app.phone.adapters.sms.cancelTask(TASK_NAMES.deleteExpiredCodes);
   await app.advanceTime(DAY_MS);
 
   await openApp(app);
@@ -84,7 +84,7 @@ test('keeps the notification of a newer code from the same sender', async () => 
   expect(app.phone.shade.getNotifications()).toHaveLength(1);
 });
 
-describe('spares', () => {
+describe('never deletes', () => {
   test('a code received before it was switched on', async () => {
     const app = await createTestApp({rows: [buildRow({body: BODIES.otp})]});
     await app.services.codeCleanup.setEnabled(true);

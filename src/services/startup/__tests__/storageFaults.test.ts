@@ -13,22 +13,21 @@ const SEEDS = [1, 2, 3];
 const PAGE_SIZE = 4096;
 
 const getStartupState = app => app.services.startup.store.getState();
-const getLaterFault = app => app.services.storageMonitor.store.getState().fault;
+const getRuntimeFault = app =>
+  app.services.storageMonitor.store.getState().fault;
 
 function createAppOnFile(rows = ROWS) {
   return createTestApp({rows, databasePath: getDatabasePath()});
 }
 
-/** Overwrites the pages `pageNumbers` (1-based) with seeded noise while no process runs, then relaunches. */
-async function relaunchWithDamage(app, pageNumbers, seed) {
+/** Overwrites the pages `pageNumbers` (1-based) with seeded random bytes while no process runs, then relaunches. */
+async function relaunchWithCorruption(app, pageNumbers, seed) {
   await app.services.dispose();
   const random = createRandom(seed);
   const bytes = readFileSync(getDatabasePath());
   for (const pageNumber of pageNumbers) {
-    const noise = Array.from({length: PAGE_SIZE}, () =>
-      random.nextInteger(256),
-    );
-    bytes.set(noise, (pageNumber - 1) * PAGE_SIZE);
+    const page = Array.from({length: PAGE_SIZE}, () => random.nextInteger(256));
+    bytes.set(page, (pageNumber - 1) * PAGE_SIZE);
   }
   writeFileSync(getDatabasePath(), bytes);
   await app.relaunch();
@@ -45,32 +44,32 @@ async function rebuildDatabase(app) {
   await app.waitUntilIdle();
 }
 
-describe.each(SEEDS)('with noise from seed %d', seed => {
-  test('a damaged header is reported at start, and the file is kept', async () => {
+describe.each(SEEDS)('with random bytes from seed %d', seed => {
+  test('a corrupt header is reported at start, and the file is kept', async () => {
     const app = await createAppOnFile();
 
-    const bytes = await relaunchWithDamage(app, [1], seed);
+    const bytes = await relaunchWithCorruption(app, [1], seed);
 
     expect(getStartupState(app)).toEqual({status: 'failed', fault: 'corrupt'});
     expect(readFileSync(getDatabasePath()).equals(bytes)).toBe(true);
   });
 
-  test('a damaged table is reported when it is first read', async () => {
+  test('a corrupt table is reported when it is first read', async () => {
     const app = await createAppOnFile();
 
-    await relaunchWithDamage(app, [getRootPage(app, 'messages')], seed);
+    await relaunchWithCorruption(app, [getRootPage(app, 'messages')], seed);
 
     expect(getStartupState(app)).toEqual({status: 'ready'});
-    expect(getLaterFault(app)).toBe('corrupt');
+    expect(getRuntimeFault(app)).toBe('corrupt');
   });
 
   test('a rebuild restores every message', async () => {
     const app = await createAppOnFile();
-    await relaunchWithDamage(app, [getRootPage(app, 'messages')], seed);
+    await relaunchWithCorruption(app, [getRootPage(app, 'messages')], seed);
 
     await rebuildDatabase(app);
 
-    expect(getLaterFault(app)).toBeNull();
+    expect(getRuntimeFault(app)).toBeNull();
     expect(await listBodies(app)).toEqual(ROW_BODIES);
   });
 });
@@ -111,7 +110,7 @@ describe('when the file cannot grow', () => {
   }
 
   test('the fault is reported', async () => {
-    expect(getLaterFault(await receiveOnFullDisk())).toBe('diskFull');
+    expect(getRuntimeFault(await receiveOnFullDisk())).toBe('diskFull');
   });
 
   test('reading keeps working', async () => {
@@ -124,7 +123,7 @@ describe('when the file cannot grow', () => {
 
     await resumeApp(app);
 
-    expect(getLaterFault(app)).toBeNull();
+    expect(getRuntimeFault(app)).toBeNull();
     expect(await listBodies(app)).toEqual(['Earlier', LONG_BODY]);
   });
 });

@@ -1,6 +1,6 @@
 import {ALL_ACCESS_GRANTED} from '../../../../dev/fakes/device';
 import {createSampleInbox} from '../../../../dev/samples/sampleInbox';
-import {resumeApp} from '../../../../dev/testing/actions';
+import {importFirstBatch, resumeApp} from '../../../../dev/testing/actions';
 import {createTestApp} from '../../../../dev/testing/createTestApp';
 import {
   ADDRESSES,
@@ -21,19 +21,6 @@ function createFreshInstall(rows) {
     isOnboarded: false,
     deviceState: ALL_ACCESS_GRANTED,
   });
-}
-
-/** Finishes onboarding and resolves as soon as the first batch is stored. */
-async function importFirstBatch({services}) {
-  const firstBatch = new Promise(resolve => {
-    services.sync.importStore.subscribe(progress => {
-      if (progress.importedCount > 0) {
-        resolve(progress);
-      }
-    });
-  });
-  await services.settings.update({isOnboarded: true});
-  return firstBatch;
 }
 
 test('imports all 50 messages of the sample inbox', async () => {
