@@ -2,14 +2,15 @@ import {PhoneNumberUtil} from 'google-libphonenumber';
 import type {Contact} from 'react-native-contacts';
 import type {DeviceContact} from '../adapters';
 
-/** react-native-contacts lists the device owner's profile under this id. */
-const PROFILE_RECORD_ID = '-1';
+/** `ContactsContract.Profile.MIN_ID`. react-native-contacts lists the device owner's profile among the contacts. */
+const MIN_PROFILE_ID = 2 ** 63 - 2 ** 31;
 
 export function toDeviceContacts(records: Contact[]): DeviceContact[] {
   return records.flatMap(record => {
     const phoneNumbers = record.phoneNumbers.map(({number}) => number);
     const [firstNumber] = phoneNumbers;
-    if (firstNumber === undefined || record.recordID === PROFILE_RECORD_ID) {
+    const isProfile = Number(record.recordID) >= MIN_PROFILE_ID;
+    if (firstNumber === undefined || isProfile) {
       return [];
     }
     return {

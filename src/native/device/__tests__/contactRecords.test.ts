@@ -43,7 +43,9 @@ describe('toDeviceContacts', () => {
   });
 
   it("omits the device owner's profile", () => {
-    expect(toDeviceContacts([createRecord({recordID: '-1'})])).toEqual([]);
+    const profile = createRecord({recordID: '9223372034707292161'});
+
+    expect(toDeviceContacts([profile])).toEqual([]);
   });
 });
 
