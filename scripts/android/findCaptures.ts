@@ -9,7 +9,3 @@ export function findCaptures(
   );
   return [...new Set(captures)];
 }
-
-export function listMissing(expected: string[], actual: string[]): string[] {
-  return expected.filter(value => !actual.includes(value));
-}

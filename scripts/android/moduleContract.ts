@@ -1,5 +1,6 @@
 /** Compares the Kotlin module with the generated Java spec and the TypeScript side. Each function returns the mismatches. */
-import {findCaptures, listMissing} from './findCaptures';
+import {findCaptures} from './findCaptures';
+import {listMissing} from './listMissing';
 import {
   getSource,
   listSources,

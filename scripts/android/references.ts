@@ -1,5 +1,6 @@
 /** Resolves the names by which the Kotlin, the manifest and the resources refer to each other. Each function returns the unresolved ones. */
-import {findCaptures, listMissing} from './findCaptures';
+import {findCaptures} from './findCaptures';
+import {listMissing} from './listMissing';
 import {parseManifest} from './parseManifest';
 import {
   getSource,

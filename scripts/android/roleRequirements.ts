@@ -1,4 +1,4 @@
-import {listMissing} from './findCaptures';
+import {listMissing} from './listMissing';
 import {
   parseManifest,
   type Component,

@@ -1,23 +1,15 @@
 import {
   appendFile,
   CachesDirectoryPath,
-  exists,
   mkdir,
   moveFile,
   readDir,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import type {FilesAdapter} from '../adapters';
+import {deleteIfPresent} from './deleteIfPresent';
 
 function resolvePath(path: string): string {
   return `${CachesDirectoryPath}/${path}`;
-}
-
-/** `unlink` is recursive, and rejects when `absolutePath` does not exist. */
-export async function deleteIfPresent(absolutePath: string): Promise<void> {
-  if (await exists(absolutePath)) {
-    await unlink(absolutePath);
-  }
 }
 
 export const deviceFiles: FilesAdapter = {

@@ -1,7 +1,7 @@
 import {DocumentDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {open} from 'react-native-nitro-sqlite';
 import type {SqlConnection, SqlDriver, SqlValue} from '../adapters';
-import {deleteIfPresent} from './deviceFiles';
+import {deleteIfPresent} from './deleteIfPresent';
 
 export const DATABASE_NAME = 'textward.db';
 
