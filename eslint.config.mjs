@@ -132,6 +132,16 @@ const LITERAL_TEXT = {
   message: 'Move user-facing text to src/shared/i18n and read it with t().',
 };
 
+/** TypeScript declares these, and the tests have them, but Hermes does not. */
+const MISSING_INTL_APIS = ['DisplayNames', 'Locale', 'RelativeTimeFormat'].map(
+  property => ({object: 'Intl', property, message: 'Hermes lacks this API.'}),
+);
+
+const PARTIAL_URL_CLASS = {
+  name: 'URL',
+  message: "React Native's URL neither validates nor normalizes its input.",
+};
+
 export default defineConfig(
   globalIgnores([
     'android/',
@@ -204,6 +214,14 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   ...importRestrictions,
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', PARTIAL_URL_CLASS],
+      'no-restricted-properties': ['error', ...MISSING_INTL_APIS],
+    },
+  },
   {
     files: ['src/**/*.tsx'],
     ignores: TEST_FILES,
