@@ -24,8 +24,11 @@ const NUMBER_WORDS = new Map([
 ]);
 /** "5", "1.5" or "02:30". */
 const QUANTITY = /^(\d{1,4}(?:[.,]\d)?)(?::([0-5]\d))?$/;
-/** Digits that are no part of a duration: those of "KA2s", the code in "7305,30分钟". */
-const IDENTIFIER = /[A-Z]\d[A-Za-z\d]*|\b\d{4,8}(?=[.,，])/g;
+/** A word such as "r5m8wd" or "KA2s", which only looks like a duration. "1h30min" is one. */
+const IDENTIFIER =
+  /\b(?!(?:\d\d?(?:h|hrs?|m|mins?|s|secs?)){2}\b)[a-z\d]*(?:\d[a-z]+\d|[a-z]\d+[a-z]\b)[a-z\d]*/gi;
+/** The code in "7305,30分钟", which is no decimal number. */
+const CODE_BEFORE_PUNCTUATION = /\b\d{4,8}(?=[.,，])/g;
 /** How many tokens from a duration its `validity` or `delay` keyword may be. */
 const MAX_KEYWORD_DISTANCE = 8;
 
@@ -89,7 +92,12 @@ function isValidityPeriod(tokens: Token[], index: number): boolean {
 /** Returns how long `text` says that its code is valid, or null when it does not say. */
 export function parseOtpExpirySeconds(text: string): number | null {
   const tokens: Token[] = [];
-  appendTokens(tokens, normalizeMessage(text).replace(IDENTIFIER, ''));
+  appendTokens(
+    tokens,
+    normalizeMessage(text)
+      .replace(IDENTIFIER, '')
+      .replace(CODE_BEFORE_PUNCTUATION, ''),
+  );
   for (let index = 0; index < tokens.length; index++) {
     const seconds = parseDurationSeconds(tokens, index);
     if (seconds > 0 && isValidityPeriod(tokens, index)) {
