@@ -5,7 +5,7 @@ import {getRiskCategory} from './risk/getRiskCategory';
 import type {ClassificationInput, Verdict} from './verdict';
 
 /** Increment when a rule changes a verdict: stored local verdicts are then recomputed. */
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 3;
 
 /** Classifies an incoming message from its text and sender alone. */
 export function classifyMessageLocally(input: ClassificationInput): Verdict {

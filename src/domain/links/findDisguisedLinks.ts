@@ -1,3 +1,4 @@
+import {DIRECTION_MARKS} from '../text/directionMarks';
 import {removeInvisibleCharacters} from '../text/removeInvisibleCharacters';
 import {findLinks} from './findLinks';
 import type {Link} from './link';
@@ -20,7 +21,7 @@ const SPLIT_LINKS = new RegExp(
 const DOTS = new RegExp(`${BRACKETED_DOT}|${SPACED_DOT}`, 'gi');
 
 /** Invisible characters, and circled, full-width and mathematical letters. */
-const ENCODED_CHARACTER = String.raw`\u00ad\u200b-\u200f\u2060-\u2064\ufeff\u2024\u24b6-\u24e9\uff0d-\uff19\uff21-\uff3a\uff41-\uff5a\u{1d400}-\u{1d7ff}`;
+const ENCODED_CHARACTER = String.raw`${DIRECTION_MARKS}\u00ad\u200b-\u200d\u2060-\u2064\ufeff\u2024\u24b6-\u24e9\uff0d-\uff19\uff21-\uff3a\uff41-\uff5a\u{1d400}-\u{1d7ff}`;
 const ENCODED_LINK_MARKER = new RegExp(`[${ENCODED_CHARACTER}]`, 'u');
 const WORDS = new RegExp(`[!-~\\uff1a${ENCODED_CHARACTER}]+`, 'gu');
 

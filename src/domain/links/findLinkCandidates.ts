@@ -1,11 +1,12 @@
+import {DIRECTION_MARKS} from '../text/directionMarks';
 import type {TextRange} from '../text/textRange';
 
 /** The start of a top-level domain, the end of an IPv4 address, or a scheme separator. */
 const LINK_MARKERS =
   /\.(?:[a-zA-Z\u00c0-\u1fff]{2}|\d{1,3}\.\d{1,3}\.\d)|:\/\//g;
 
-/** Whitespace, and the Thai and East Asian characters that touch a link without a space. */
-const SEPARATOR = String.raw`\s\u0e00-\u0e7f\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef`;
+/** Whitespace, and the direction marks and Thai and East Asian characters that touch a link without a space. */
+const SEPARATOR = String.raw`\s${DIRECTION_MARKS}\u0e00-\u0e7f\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef`;
 /** At `lastIndex`, the start of the surrounding word (group 1) and its rest (the match). */
 const SURROUNDING_WORD = new RegExp(
   `(?<=([^${SEPARATOR}]*))[^${SEPARATOR}]*`,

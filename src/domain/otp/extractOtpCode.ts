@@ -1,10 +1,7 @@
 import {describeSide} from './describeSide';
-import {
-  findCandidates,
-  mayHaveCandidate,
-  type Candidate,
-} from './findCandidates';
+import {findCandidates, type Candidate} from './findCandidates';
 import {findKeywords} from './findKeywords';
+import {mayHaveCandidate} from './mayHaveCandidate';
 import {collectEvidence} from './messageEvidence';
 import {normalizeMessage} from './normalizeMessage';
 import {resolveAmbiguousWords} from './resolveAmbiguousWords';

@@ -2,6 +2,8 @@ import {findDisguisedLinks} from '../links/findDisguisedLinks';
 import {findLinks} from '../links/findLinks';
 import type {Link} from '../links/link';
 import {foldText} from '../text/foldText';
+import {normalizeCharacters} from '../text/normalizeCharacters';
+import {normalizeWhitespace} from '../text/normalizeWhitespace';
 import type {ClassificationInput} from '../verdict';
 import {getSenderRole, isStranger} from './getSenderRole';
 import {classifyHost} from './hosts/classifyHost';
@@ -26,27 +28,30 @@ const COMPANY_HOTLINE = /^\+?[01]?[ (.-]*800/;
 const USER_INFO = /^https?:\/\/[^/?#]*@/;
 
 export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
-  const {text, sender} = input;
+  const {sender} = input;
+  const text = normalizeWhitespace(input.text);
   const disguisedLinks = findDisguisedLinks(text);
   const textWithoutDisguises = maskLinks(text, disguisedLinks);
   const plainLinks = findLinks(textWithoutDisguises);
-  const prose = maskLinks(textWithoutDisguises, plainLinks);
-  const tokens = tokenize(foldText(prose));
+  const verbatimProse = maskLinks(textWithoutDisguises, plainLinks);
+  const prose = normalizeCharacters(verbatimProse);
+  const tokens = tokenize(foldText(verbatimProse));
   const senderRole = getSenderRole(input);
-  const hasLink = prose !== text;
+  const hasLink = verbatimProse !== text;
   const canHavePretext =
     senderRole !== 'contact' &&
     (hasLink || isStranger(senderRole) || hasPhoneNumber(prose));
   const phrases = canHavePretext
     ? findAllPhrases(tokens)
     : findBasePhrases(tokens);
-  const wording = {sender, senderRole, prose, tokens, phrases};
+  const wording = {sender, senderRole, verbatimProse, prose, tokens, phrases};
   const webLinks = hasLink
     ? classifyWebLinks(plainLinks, disguisedLinks, wording)
     : [];
   return {
     sender,
     senderRole,
+    verbatimProse,
     prose,
     tokens,
     phrases,

@@ -7,8 +7,10 @@ export interface MessageWording {
   sender: string | null;
   senderRole: SenderRole;
   /** The text with each link replaced by spaces, so that no word of a link counts as a phrase. */
+  verbatimProse: string;
+  /** `verbatimProse` with normalized characters. */
   prose: string;
-  /** The tokens of the folded `prose`. */
+  /** The tokens of the folded `verbatimProse`. */
   tokens: string[];
   phrases: PhraseMatch[];
 }

@@ -5,10 +5,10 @@ import type {PhraseMatch} from './phrases/matchPhrases';
 
 /** Returns `phrase` as the message spells it. */
 export function quotePhrase(
-  {prose, tokens}: MessageWording,
+  {verbatimProse, tokens}: MessageWording,
   phrase: Pick<PhraseMatch, 'start' | 'end'>,
 ): string {
-  const foldedProse = foldText(prose);
+  const foldedProse = foldText(verbatimProse);
   const foldedRange = {start: 0, end: 0};
   tokens.slice(0, phrase.end).forEach((token, tokenIndex) => {
     const tokenStart = foldedProse.indexOf(token, foldedRange.end);
@@ -17,6 +17,8 @@ export function quotePhrase(
     }
     foldedRange.end = tokenStart + token.length;
   });
-  const [range = foldedRange] = mapToOriginalRanges(prose, [foldedRange]);
-  return prose.slice(range.start, range.end).replace(/\s+/g, ' ');
+  const [range = foldedRange] = mapToOriginalRanges(verbatimProse, [
+    foldedRange,
+  ]);
+  return verbatimProse.slice(range.start, range.end).replace(/\s+/g, ' ');
 }

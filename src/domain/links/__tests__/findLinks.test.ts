@@ -11,6 +11,7 @@ describe('findLinks', () => {
     ],
     ['Menu (www.Example.org/menu)', 'www.Example.org/menu', 'www.example.org'],
     ['Track:example.net/t9', 'example.net/t9', 'example.net'],
+    ['\u202aexample.com/a\u202c\u200f زر', 'example.com/a', 'example.com'],
     ['请点击example.com/a查看', 'example.com/a', 'example.com'],
     [
       'Go to http://203.0.113.9:8080/x',

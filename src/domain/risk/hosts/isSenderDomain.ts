@@ -8,7 +8,7 @@ const MAX_ABBREVIATION_LENGTH = 7;
 const NAME_TOKEN_COUNT = 3;
 /** A sender names itself early, and the limit keeps the cost per link constant. */
 const MAX_SEARCHED_TOKEN_COUNT = 80;
-const SENDER_LABEL = /^([A-Za-z]{4,})[\w &']{0,20}:/;
+const SENDER_LABEL = /^([A-Za-z]{4,})[\w &']{0,20}[:：]/;
 
 /** Whether the domain is named after the business that the message says it is from. */
 export function isSenderDomain(

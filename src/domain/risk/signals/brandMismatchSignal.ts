@@ -10,7 +10,7 @@ const MENTION_POINTS = 20;
 const SIGNATURE_POINTS = 30;
 
 /** An opening such as "Elm Bank Alert:" or "[Elm Bank]". */
-const SENDER_LABEL = /^[^:\]\n]{2,24}[:\]]/;
+const SENDER_LABEL = /^[^:：\]\n]{2,24}[:：\]]/;
 
 /** A shortener may lead to the brand, and a lookalike host is already scored for imitating it. */
 const UNRELATED_HOST_CLASSES = new Set<HostClass>([
