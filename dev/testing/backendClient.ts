@@ -2,6 +2,8 @@ import axios from 'axios';
 import {z} from 'zod';
 import type {FunctionName} from '../../src/domain/api/limits';
 import {getEmulatorConfig} from '../backend/emulatorConfig';
+import {signReceipt} from '../backend/signReceipt';
+import {DAY_MS} from './factories';
 
 export const emulatorConfig = getEmulatorConfig(
   process.env.EMULATOR_PORT_OFFSET,
@@ -40,11 +42,29 @@ export async function createUser() {
   return {uid, idToken, call};
 }
 
+async function requestGrant(
+  user: TestUser,
+  name: FunctionName,
+  body: object,
+): Promise<void> {
+  const {status} = await user.call(name, body);
+  if (status !== 200) {
+    throw new Error(`${name} returned status ${status}`);
+  }
+}
+
 export async function createTrialUser(): Promise<TestUser> {
   const user = await createUser();
-  const {status} = await user.call('startTrial');
-  if (status !== 200) {
-    throw new Error(`startTrial returned status ${status}`);
-  }
+  await requestGrant(user, 'startTrial', {});
+  return user;
+}
+
+export async function createProUser(): Promise<TestUser> {
+  const user = await createUser();
+  const token = signReceipt({
+    receiptId: user.uid,
+    expiresAt: Date.now() + DAY_MS,
+  });
+  await requestGrant(user, 'verifyPurchase', {token});
   return user;
 }

@@ -18,7 +18,7 @@ const READY_MESSAGE = 'All emulators ready';
 const PREREQUISITES = [
   {
     command: 'firebase --version',
-    name: 'the Firebase CLI (npm install --global firebase-tools)',
+    name: 'the Firebase CLI (npm install --global firebase-tools@14)',
   },
   {command: 'java -version', name: 'Java 17 or later'},
 ];
@@ -63,9 +63,13 @@ export function startEmulators(config: EmulatorConfig, isPersistent: boolean) {
   );
   const exit = once(cli, 'exit');
   const ready = new Promise<void>((resolve, reject) => {
+    let recentOutput = '';
     const recordOutput = (chunk: Buffer) => {
       appendFileSync(logPath, chunk);
-      if (chunk.includes(READY_MESSAGE)) {
+      // The message can be split across chunks.
+      recentOutput =
+        recentOutput.slice(-READY_MESSAGE.length) + chunk.toString();
+      if (recentOutput.includes(READY_MESSAGE)) {
         resolve();
       }
     };

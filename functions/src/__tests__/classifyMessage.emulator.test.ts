@@ -1,6 +1,6 @@
 import {moveTrialStart} from '../../../dev/backend/moveTrialStart';
-import {signReceipt} from '../../../dev/backend/signReceipt';
 import {
+  createProUser,
   createTrialUser,
   createUser,
   emulatorConfig,
@@ -9,25 +9,15 @@ import {
   getEntitlementReference,
   listCloudRequests,
 } from '../../../dev/testing/emulatorFirestore';
+import {DAY_MS} from '../../../dev/testing/factories';
 import {classifyMessageResponseSchema} from '../../../src/domain/api/classifyMessage';
 
-const DAY_MS = 86_400_000;
 const REQUEST = {
   text: '000000 is your OTP to log in to Orlavn.',
   sender: 'ORLAVN',
   isKnownSender: false,
 };
 const NOT_ENTITLED = {status: 403, data: {error: {code: 'not_entitled'}}};
-
-async function createProUser() {
-  const user = await createUser();
-  const token = signReceipt({
-    receiptId: user.uid,
-    expiresAt: Date.now() + DAY_MS,
-  });
-  await user.call('verifyPurchase', {token});
-  return user;
-}
 
 test.each([
   ['trial', createTrialUser],

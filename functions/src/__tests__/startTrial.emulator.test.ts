@@ -1,9 +1,11 @@
 import {moveTrialStart} from '../../../dev/backend/moveTrialStart';
-import {signReceipt} from '../../../dev/backend/signReceipt';
-import {createUser, emulatorConfig} from '../../../dev/testing/backendClient';
+import {
+  createProUser,
+  createUser,
+  emulatorConfig,
+} from '../../../dev/testing/backendClient';
 import {readEntitlement} from '../../../dev/testing/emulatorFirestore';
-
-const DAY_MS = 86_400_000;
+import {DAY_MS} from '../../../dev/testing/factories';
 
 test('grants 14 days from the clock of the server', async () => {
   const user = await createUser();
@@ -46,12 +48,7 @@ test('refuses a second trial', async () => {
 });
 
 test('leaves a subscriber on Pro with the trial unused', async () => {
-  const user = await createUser();
-  const token = signReceipt({
-    receiptId: user.uid,
-    expiresAt: Date.now() + DAY_MS,
-  });
-  await user.call('verifyPurchase', {token});
+  const user = await createProUser();
 
   await user.call('startTrial');
 

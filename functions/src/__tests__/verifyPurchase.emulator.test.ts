@@ -2,8 +2,8 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {signReceipt} from '../../../dev/backend/signReceipt';
 import {createTrialUser, createUser} from '../../../dev/testing/backendClient';
 import {readEntitlement} from '../../../dev/testing/emulatorFirestore';
+import {DAY_MS} from '../../../dev/testing/factories';
 
-const DAY_MS = 86_400_000;
 const NOW = Math.floor(Date.now() / 1000) * 1000;
 
 function buildReceipt(dayCount = 365) {
