@@ -10,12 +10,12 @@ import type {Launcher} from './launcher';
 import type {Sender} from './sender';
 import type {TaskRunner} from './taskRunner';
 
-export interface PostedNotification extends NotificationRequest {
+interface PostedNotification extends NotificationRequest {
   postedAt: number;
 }
 
 /** The sender-only notification for a delivery that JavaScript has not acknowledged. */
-export interface FallbackNotification {
+interface FallbackNotification {
   deliveryId: string;
   address: string | null;
   postedAt: number;

@@ -56,7 +56,7 @@ export async function importFirstBatch({services}: TestApp): Promise<void> {
   await firstBatch;
 }
 
-/** Stands in for a call that hangs, or during which the process dies. */
+/** Replaces a call that hangs, or during which the process dies. */
 export function waitForever(): Promise<never> {
   return new Promise(() => undefined);
 }

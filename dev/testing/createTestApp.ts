@@ -99,7 +99,7 @@ export async function createTestApp({
   async function relaunch(options: LaunchOptions = {}): Promise<void> {
     sql.terminateConnection();
     phone.detachApp();
-    // Cancels the timers. The result never settles when work was cut off in a query.
+    // Cancels the timers. The result never settles when work was interrupted during a query.
     void services.work.abort();
     services = createProcessServices();
     await startProcess(options);

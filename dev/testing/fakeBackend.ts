@@ -74,19 +74,23 @@ export function createFakeBackend(clock: Clock) {
         ? {status: 200, body: verdict}
         : buildErrorResponse('not_entitled');
     },
-    startTrial: () =>
-      entitlement.trialStartedAt === null
+    startTrial() {
+      if (isEntitled()) {
+        return {status: 200, body: entitlement};
+      }
+      return entitlement.trialStartedAt === null
         ? grantEntitlement({
             tier: 'trial',
             trialStartedAt: clock.now(),
             expiresAt: clock.now() + TRIAL_DURATION_MS,
           })
-        : buildErrorResponse('trial_already_used'),
+        : buildErrorResponse('trial_already_used');
+    },
     verifyPurchase(body) {
       const receipt = readReceipt(
         verifyPurchaseRequestSchema.parse(body).token,
       );
-      return receipt
+      return receipt && receipt.expiresAt > clock.now()
         ? grantEntitlement({tier: 'pro', ...receipt})
         : buildErrorResponse('receipt_rejected');
     },

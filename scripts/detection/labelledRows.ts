@@ -17,7 +17,6 @@ export const otpRowSchema = messageSchema.extend({
   purpose: z.enum(OTP_PURPOSES).nullish(),
 });
 
-export type Message = z.infer<typeof messageSchema>;
 export type ScamRow = z.infer<typeof scamRowSchema>;
 export type OtpRow = z.infer<typeof otpRowSchema>;
 
@@ -34,6 +33,6 @@ export function getMessageClass({label, kind}: ScamRow): MessageClass {
 export function toClassificationInput({
   text,
   sender,
-}: Message): ClassificationInput {
+}: z.infer<typeof messageSchema>): ClassificationInput {
   return {text, sender, isKnownSender: sender === null ? null : false};
 }

@@ -47,35 +47,39 @@ export function measureWarnings(
   const scamsWithSender = scams.filter(({sender}) => sender !== null);
   const serviceMessages = classifyRows('service');
   return [
-    measure('Scams warned, sender recorded', scamsWithSender, isWarned),
-    measure(
+    buildMeasure('Scams warned, sender recorded', scamsWithSender, isWarned),
+    buildMeasure(
       'Scams marked suspicious, sender recorded',
       scamsWithSender,
       isSuspicious,
     ),
-    measure('All scams warned', scams, isWarned),
-    measure('Service messages warned', serviceMessages, isWarned),
-    measure(
+    buildMeasure('All scams warned', scams, isWarned),
+    buildMeasure('Service messages warned', serviceMessages, isWarned),
+    buildMeasure(
       'Service messages marked suspicious',
       serviceMessages,
       isSuspicious,
     ),
-    measure('Personal messages warned', classifyRows('personal'), isWarned),
-    measure(
+    buildMeasure(
+      'Personal messages warned',
+      classifyRows('personal'),
+      isWarned,
+    ),
+    buildMeasure(
       'Personal warned, unsaved number',
       classifyRows('personal', {sender: UNSAVED_NUMBER, isKnownSender: false}),
       isWarned,
     ),
-    measure(
+    buildMeasure(
       'Personal warned, contacts denied',
       classifyRows('personal', {sender: UNSAVED_NUMBER, isKnownSender: null}),
       isWarned,
     ),
-    measure('Promotions warned', classifyRows('promo'), isWarned),
+    buildMeasure('Promotions warned', classifyRows('promo'), isWarned),
   ];
 }
 
-function measure(
+function buildMeasure(
   name: string,
   results: Outcomes[],
   isCounted: (outcome: Outcome) => boolean,

@@ -47,7 +47,7 @@ const STRANGER_TARGETS: Record<MessageClass, Target> = {
   personal: {isPositive: false, importance: 1},
 };
 const STRANGER_SCAM_TARGET: Target = {isPositive: true, importance: 2};
-const HONEST_STRANGER_TARGET: Target = {isPositive: false, importance: 8};
+const GENUINE_STRANGER_TARGET: Target = {isPositive: false, importance: 8};
 
 /** A rarer feature is noise, or a name from a single message. */
 const MIN_MESSAGE_COUNT = 3;
@@ -85,7 +85,7 @@ function getStrangerTarget({
   }
   return messageClass === 'scam'
     ? STRANGER_SCAM_TARGET
-    : HONEST_STRANGER_TARGET;
+    : GENUINE_STRANGER_TARGET;
 }
 
 function toTrainingMessage(row: ScamRow): TrainingMessage {
@@ -104,7 +104,7 @@ function toTrainingMessage(row: ScamRow): TrainingMessage {
   };
 }
 
-/** Copies of one template differ only in numbers and links, and would outvote rarer wording. */
+/** Copies of one template differ only in numbers and links, and would outweigh rarer wording. */
 function removeDuplicates(messages: TrainingMessage[]): TrainingMessage[] {
   return [
     ...new Map(

@@ -10,7 +10,6 @@ import {ALL_ACCESS_GRANTED} from '../device';
 import {createFakePhone} from '../fakePhone';
 import {getStoreKey} from '../systemStore';
 
-const MAX = Number.MAX_SAFE_INTEGER;
 const INCOMING_SMS = {address: ADDRESSES.friend, body: 'Hello'};
 
 function createPhone() {
@@ -59,7 +58,7 @@ describe('system store', () => {
     const {phone, sms} = createPhone();
     phone.device.updateState({hasSmsPermission: false});
 
-    await expect(sms.readHeaders('sms', MAX, MAX, 1)).rejects.toThrow(
+    await expect(sms.readHeaders('sms', START_TIME, 0, 1)).rejects.toThrow(
       'READ_SMS',
     );
   });

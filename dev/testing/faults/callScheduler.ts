@@ -60,7 +60,7 @@ export function createCallScheduler() {
     ) as Adapter;
   }
 
-  /** Resolves to whether every call has finished. */
+  /** Resumes up to `count` paused calls. Resolves to whether every call has finished. */
   async function resumeCalls(count: number, order: CallOrder) {
     await setImmediate();
     for (let index = 0; index < count && pausedCalls.length > 0; index += 1) {

@@ -46,7 +46,7 @@ function checkDatabaseMatchesStore({app, messages}: FinalState): void {
   assert.equal(countMessageRows(app), messages.length, 'A hidden row remains');
 }
 
-function checkOnlyDeletedMessagesAreGone({app, model}: FinalState): void {
+function checkOnlyDeletedMessagesAreMissing({app, model}: FinalState): void {
   const sentKeys = new Map(
     app.phone.sender
       .getTransmissions()
@@ -56,10 +56,10 @@ function checkOnlyDeletedMessagesAreGone({app, model}: FinalState): void {
   const insertedKeys = [...model.insertedKeys, ...sentKeys.values()];
   const storeKeys = app.phone.store.getRows().map(getRowKey);
   for (const key of new Set([...insertedKeys, ...storeKeys])) {
-    const goneCount = countKey(insertedKeys, key) - countKey(storeKeys, key);
+    const missingCount = countKey(insertedKeys, key) - countKey(storeKeys, key);
     const {min, max} = countDeletions(model, key);
-    assert(goneCount <= max, `Lost: ${key}`);
-    assert(goneCount >= min, `Duplicated or not deleted: ${key}`);
+    assert(missingCount <= max, `Lost: ${key}`);
+    assert(missingCount >= min, `Duplicated or not deleted: ${key}`);
   }
 }
 
@@ -190,7 +190,7 @@ export async function checkInvariants(simulation: Simulation): Promise<void> {
   );
   const state = {...simulation, messages: threads.flat()};
   checkNoUnexpectedErrors(state);
-  checkOnlyDeletedMessagesAreGone(state);
+  checkOnlyDeletedMessagesAreMissing(state);
   checkDatabaseMatchesStore(state);
   checkTransmissionsWereRequested(state);
   checkOverridesAreKept(state);

@@ -68,6 +68,7 @@ const userAction: fc.Arbitrary<UserAction> = fc.oneof(
     type: fc.constantFrom('deleteThread', 'markRead', 'archive'),
     address,
   }),
+  // Listed twice, so that deletions are more frequent.
   fc.record({type: fc.constantFrom('deleteMessage'), index}),
   fc.record({type: fc.constant('undoDeletion')}),
 );

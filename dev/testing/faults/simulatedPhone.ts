@@ -18,7 +18,7 @@ export function createSimulatedPhone(simulation: Simulation) {
   const {app, clock, model, posts, scheduler} = simulation;
   const {phone} = app;
   let backupRows: StoreRow[] = [];
-  let isRestoreUnsettled = false;
+  let hasEarlierRestore = false;
 
   function recordText({table, address, kind}: IncomingText) {
     const now = clock.now();
@@ -63,10 +63,10 @@ export function createSimulatedPhone(simulation: Simulation) {
 
   /** A restore may overlap with any operation, but no operation lasts through two restores. */
   async function startRestore(): Promise<void> {
-    if (isRestoreUnsettled) {
+    if (hasEarlierRestore) {
       await scheduler.resumeCalls(ALL_CALLS, 'oldestFirst');
     }
-    isRestoreUnsettled = true;
+    hasEarlierRestore = true;
     loseRole();
   }
 

@@ -23,7 +23,7 @@ import {
 
 const POINTS_PER_LOG_ODDS = 15;
 
-/** Honest messages trigger these too. Any other reason stands, because scams copy genuine wording. */
+/** Genuine messages trigger these too. No other reason is cleared, because scams copy genuine wording. */
 const CLEARABLE_REASONS: readonly ReasonCode[] = [
   'shortened_link',
   'urgency',
@@ -68,15 +68,15 @@ export function assessRiskInCloud(
   };
 }
 
-/** A contact who talks about prizes or banks is not a scammer, unless the text has a link to follow. */
+/** Wording never raises the score of a contact's message that has no unverified link. */
 function getWordingPoints(
   model: WordingModel,
   analysis: MessageAnalysis,
 ): number {
   const points = POINTS_PER_LOG_ODDS * scoreWording(model, analysis.tokens);
-  const isContactTalk =
+  const isExempt =
     analysis.senderRole === 'contact' && analysis.unverifiedLinks.length === 0;
-  return isContactTalk ? Math.min(points, 0) : points;
+  return isExempt ? Math.min(points, 0) : points;
 }
 
 function getMinimumScore(

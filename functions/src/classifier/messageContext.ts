@@ -118,7 +118,7 @@ function classifyUnverifiedLinks(links: ClassifiedLink[]): Destination {
   return links.every(isBusinessLink) ? 'businessSite' : 'unknownSite';
 }
 
-/** Whether the host is a business's own shortener or has a subdomain, which throwaway hosts rarely do. */
+/** Whether the host is a business's own shortener or has a subdomain, which disposable hosts rarely do. */
 function isBusinessLink({host, hostClass}: ClassifiedLink): boolean {
   const {prefix, name} = parseHost(host);
   return (

@@ -30,7 +30,7 @@ function writeRows(rows) {
 }
 
 describe('classify', () => {
-  it.each([
+  test.each([
     ['local', null],
     ['cloud', 'login'],
   ])('prints one %s verdict per line', (mode, otpPurpose) => {
@@ -63,7 +63,7 @@ describe('classify', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['invalid JSON', '{"text":'],
     ['a missing text', '{"sender":null}'],
   ])('names the line with %s and prints no verdict', (_name, line) => {
@@ -80,7 +80,7 @@ describe('classify', () => {
     });
   });
 
-  it('prints its usage for an unknown mode', () => {
+  test('prints its usage for an unknown mode', () => {
     expect(runScript('classify', ['remote'])).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('Usage'),
@@ -89,7 +89,7 @@ describe('classify', () => {
 });
 
 describe('evaluate', () => {
-  it('prints the code and purpose rates of a file with codes', () => {
+  test('prints the code and purpose rates of a file with codes', () => {
     const filePath = writeRows([
       {...CODE_MESSAGE, expectedCode: '482913', purpose: 'login'},
       {text: 'See you at noon', expectedCode: '1200', purpose: 'unknown'},
@@ -101,7 +101,7 @@ describe('evaluate', () => {
     expect(stdout).toMatch(/OTP purpose correct +\| +\| 50\.0% \(1\/2\)/);
   });
 
-  it('prints the warning rates of a file with scams', () => {
+  test('prints the warning rates of a file with scams', () => {
     const filePath = writeRows([
       {...SCAM_MESSAGE, label: 'scam'},
       {text: 'See you at noon', sender: null, label: 'legit', kind: 'personal'},
@@ -115,7 +115,7 @@ describe('evaluate', () => {
     );
   });
 
-  it('names a file that does not exist', () => {
+  test('names a file that does not exist', () => {
     expect(runScript('evaluate', ['missing.jsonl'])).toMatchObject({
       status: 1,
       stderr: 'missing.jsonl: no such file\n',

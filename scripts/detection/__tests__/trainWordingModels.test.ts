@@ -18,7 +18,7 @@ const ROWS = ITEMS.flatMap(item => [
   },
 ]);
 
-it('gives the same weights in the same order on every run', () => {
+test('gives the same weights in the same order on every run', () => {
   const first = trainWordingModels(ROWS);
   const second = trainWordingModels(ROWS);
 
@@ -29,7 +29,7 @@ it('gives the same weights in the same order on every run', () => {
   ]);
 });
 
-it('separates scam wording from genuine wording', () => {
+test('separates scam wording from genuine wording', () => {
   const {general} = trainWordingModels(ROWS);
 
   expect(
@@ -40,13 +40,13 @@ it('separates scam wording from genuine wording', () => {
   ).toBeLessThan(0);
 });
 
-it('learns nothing from the host of a link', () => {
+test('learns nothing from the host of a link', () => {
   const features = [...trainWordingModels(ROWS).general.keys()];
 
   expect(features.filter(feature => feature.includes('zorb'))).toEqual([]);
 });
 
-it('counts copies of one template once', () => {
+test('counts copies of one template once', () => {
   const copies = [11, 12, 13].map(number => ({
     ...ROWS[0],
     text: `${ROWS[0].text} ${number}`,

@@ -11,7 +11,7 @@ export const API_ERROR_STATUSES = {
   receipt_rejected: 422,
   daily_limit_exceeded: 429,
   internal: 500,
-  /** The server has no receipt public key; the receipt itself was not judged. */
+  /** The server has no receipt public key; the receipt itself was not checked. */
   verification_unavailable: 503,
 } as const;
 

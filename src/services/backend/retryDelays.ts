@@ -7,7 +7,7 @@ export const RETRY_DELAYS_MS = [
   10 * millisecondsInMinute,
 ] as const;
 
-/** Counts a failed attempt of a job that is never given up: after `RETRY_DELAYS_MS` it runs hourly. */
+/** Counts a failed attempt of a job without an attempt limit: after `RETRY_DELAYS_MS` it runs hourly. */
 export function postponeJob<Job extends {attemptCount: number}>(
   job: Job,
   now: number,

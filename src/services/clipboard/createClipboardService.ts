@@ -29,7 +29,7 @@ export function createClipboardService({
     return copiedCode === null ? CODE_SHAPE.test(clip) : clip === copiedCode;
   }
 
-  /** In the background Android hides the clip, so a newer one cannot be spared. */
+  /** In the background Android hides the clip, so a newer one is cleared too. */
   async function clearCopiedCode(): Promise<void> {
     if (!lifecycle.isForeground() || (await isCopiedCodeOnClipboard())) {
       clipboard.setString('');

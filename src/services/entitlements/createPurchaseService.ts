@@ -29,7 +29,7 @@ export function createPurchaseService(
   const {store} = entitlements;
   const confirmationMutex = new Mutex();
 
-  /** Resolves to null when the server rejects the receipt for good. */
+  /** Resolves to null when the server rejects the receipt permanently. */
   async function verifyReceipt(
     token: string,
     signal: AbortSignal,
@@ -89,7 +89,7 @@ export function createPurchaseService(
     attemptJob: attemptVerification,
   });
 
-  /** Starts provisional Pro, unless the server has already judged this receipt. */
+  /** Starts provisional Pro, unless the server has already accepted or rejected this receipt. */
   async function recordPurchase({token, purchasedAt}: Purchase): Promise<void> {
     await entitlements.load();
     const {pendingPurchase, settledReceipt} = store.getState();

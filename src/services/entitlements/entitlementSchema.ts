@@ -21,7 +21,7 @@ export const entitlementSchema = z.object({
     .default('unverified'),
   purchaseConfirmedShown: z.boolean().default(false),
   pendingPurchase: pendingPurchaseSchema.nullable().default(null),
-  /** The last receipt that the server judged. It earns no provisional Pro and no second confirmation. */
+  /** The last receipt that the server accepted or rejected. It grants no provisional Pro and no second confirmation. */
   settledReceipt: z
     .object({token: z.string(), isAccepted: z.boolean()})
     .nullable()

@@ -17,7 +17,7 @@ interface BackendSyncDependencies {
   reports: ReportService;
 }
 
-/** Keeps the evaluation of Firebase away from the first screen. */
+/** Defers the evaluation of Firebase until the first screen has rendered. */
 export const SIGN_IN_DELAY_MS = 2000;
 
 /** Decides when the UI process signs in and runs its upload queues. */
@@ -34,7 +34,7 @@ export function createBackendSync(
   let cancelTimer: Unsubscribe | null = null;
 
   function resumeCloudChecks(): void {
-    // Runs beside the queue, which may be waiting for a response.
+    // Runs concurrently with the queue, which may be waiting for a response.
     work.start('cancelCloudChecks', cloud.cancelDisallowedJobs);
     work.start('checkMessages', cloud.checkQueuedMessages);
   }
@@ -51,7 +51,7 @@ export function createBackendSync(
     try {
       await entitlements.refresh();
     } catch (error) {
-      // Deleting local data cancels the request on purpose.
+      // Deleting local data cancels the request, which is not a failure.
       if (!hasErrorCode(error, 'cancelled')) {
         throw error;
       }

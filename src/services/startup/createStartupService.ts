@@ -30,7 +30,7 @@ interface StartupDependencies {
   sync: SyncService;
 }
 
-/** Loads what the first screen needs, then keeps the database in step while the UI runs. */
+/** Loads what the first screen needs, then keeps the database synchronized while the UI runs. */
 export function createStartupService(
   context: ServiceContext,
   {

@@ -10,7 +10,7 @@ interface StorageStatus {
   isDismissed: boolean;
 }
 
-/** Wraps the storage adapters, so that a fault is recorded whichever caller meets it. */
+/** Wraps the storage adapters, so that the fault of any failed call is recorded. */
 export function createStorageMonitor(
   adapters: Pick<Adapters, 'sql' | 'storage'>,
 ) {
@@ -57,7 +57,7 @@ export function createStorageMonitor(
     adapters: {sql, storage},
     store,
     dismissFault: () => store.setState({isDismissed: true}),
-    /** A fault that persists is recorded again at the next call that meets it. */
+    /** A fault that persists is recorded again when the next call fails. */
     clearFault: () => store.setState(store.getInitialState()),
   };
 }

@@ -13,7 +13,7 @@ const SHORTENED_NOTICE =
   'Your order has been shipped and will reach you on Friday. Track it at bit.ly/orlavn';
 
 describe('scams', () => {
-  it('warns on a scam that the local signals miss', () => {
+  test('warns on a scam that the local signals miss', () => {
     const input = {...STRANGER, text: UNLISTED_SCAM};
 
     expect(classifyMessageLocally(input).category).toBe('safe');
@@ -22,7 +22,7 @@ describe('scams', () => {
     );
   });
 
-  it.each([
+  test.each([
     'Stuck in a meeting and need a discreet favor. Buy two Apple gift cards and text me the codes, I will reimburse you',
     'Your antivirus was renewed for $379.99. To cancel this charge call 202-555-0119 today',
   ])('warns on a request without a link: %s', text => {
@@ -31,7 +31,7 @@ describe('scams', () => {
     );
   });
 
-  it('quotes the words that read like a scam', () => {
+  test('quotes the words that read like a scam', () => {
     const {reasons, reasonEvidence} = classifyMessageInCloud({
       ...STRANGER,
       text: UNLISTED_SCAM,
@@ -42,13 +42,13 @@ describe('scams', () => {
     expect(UNLISTED_SCAM).toContain(reasonEvidence.scam_wording);
   });
 
-  it('lists the link of a message that reads like a scam', () => {
+  test('lists the link of a message that reads like a scam', () => {
     expect(
       classifyMessageInCloud({...STRANGER, text: UNLISTED_SCAM}).riskyLinks,
     ).toEqual(['trimvexa.com']);
   });
 
-  it('keeps the local reasons of a suspicious message', () => {
+  test('keeps the local reasons of a suspicious message', () => {
     const result = classifyMessageInCloud({
       ...STRANGER,
       text: 'Account blocked, pay now at bit.ly/orlavn',
@@ -60,7 +60,7 @@ describe('scams', () => {
     );
   });
 
-  it('marks a scam with a planted code as suspicious', () => {
+  test('marks a scam with a planted code as suspicious', () => {
     const text =
       'Your code is 000000. Your account is locked, verify your identity at paypal-unlock.top';
 
@@ -69,7 +69,7 @@ describe('scams', () => {
     );
   });
 
-  it.each([
+  test.each([
     [
       'a lookalike link',
       BUSINESS,
@@ -88,7 +88,7 @@ describe('scams', () => {
 });
 
 describe('genuine messages', () => {
-  it('clears the local warning on a notice with a shortened link', () => {
+  test('clears the local warning on a notice with a shortened link', () => {
     const input = {...BUSINESS, text: SHORTENED_NOTICE};
 
     expect(classifyMessageLocally(input).category).toBe('review');
@@ -99,15 +99,15 @@ describe('genuine messages', () => {
     });
   });
 
-  it.each([
+  test.each([
     'Congratulations, you won the prize! Claim it before the office closes',
     'My account was locked again so I had to verify my identity with the bank',
     'The tax refund arrived, dinner is on me',
-  ])('keeps talk from a contact safe: %s', text => {
+  ])('keeps a message from a contact safe: %s', text => {
     expect(classifyMessageInCloud({...CONTACT, text}).category).toBe('safe');
   });
 
-  it.each([false, null])(
+  test.each([false, null])(
     "keeps a friend's link safe when isKnownSender is %s",
     isKnownSender => {
       const text =
@@ -121,7 +121,7 @@ describe('genuine messages', () => {
 });
 
 describe('codes', () => {
-  it.each(['000000', '000-000', 'A0AA0A'])(
+  test.each(['000000', '000-000', 'A0AA0A'])(
     'recognizes the masked code %s',
     code => {
       expect(
@@ -136,7 +136,7 @@ describe('codes', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['a payment code from a contact', CONTACT, 'to confirm your payment', true],
     [
       'an account change code from a contact',
@@ -153,7 +153,7 @@ describe('codes', () => {
     ).toBe(expected);
   });
 
-  it('gives no purpose or alert without a code', () => {
+  test('gives no purpose or alert without a code', () => {
     expect(
       classifyMessageInCloud({...BUSINESS, text: 'Your payment was received.'}),
     ).toMatchObject({
@@ -190,7 +190,7 @@ describe('any input', () => {
   });
   const options = {seed: 5, numRuns: 1000};
 
-  it('returns a valid response', () => {
+  test('returns a valid response', () => {
     fc.assert(
       fc.property(input, message => {
         expect(
@@ -203,7 +203,7 @@ describe('any input', () => {
     );
   });
 
-  it('gives a reason for every warning', () => {
+  test('gives a reason for every warning', () => {
     fc.assert(
       fc.property(input, message => {
         const {riskScore, reasons} = classifyMessageInCloud(message);

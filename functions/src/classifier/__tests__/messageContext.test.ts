@@ -11,21 +11,21 @@ function getLinkPoints(link: string) {
   );
 }
 
-it.each(['orlavin-depot.com', 'secureorlavin.com'])(
+test.each(['orlavin-depot.com', 'secureorlavin.com'])(
   'scores the bait host %s above a plain host',
   link => {
     expect(getLinkPoints(link)).toBeGreaterThan(getLinkPoints('orlavin.com'));
   },
 );
 
-it.each(['orlv.io/k82', 'shop.orlavin.com'])(
+test.each(['orlv.io/k82', 'shop.orlavin.com'])(
   'scores the business link %s below a plain host',
   link => {
     expect(getLinkPoints(link)).toBeLessThan(getLinkPoints('orlavin.com'));
   },
 );
 
-it('scores a bait host the same beside a business link', () => {
+test('scores a bait host the same beside a business link', () => {
   expect(getLinkPoints('orlv.io/k82 or orlavin-depot.com')).toBe(
     getLinkPoints('orlavin-depot.com'),
   );

@@ -8,9 +8,9 @@ import {
 export type WordingModel = ReadonlyMap<string, number>;
 
 export interface WordingModels {
-  /** Tells scams from service messages, promotions and personal messages. */
+  /** Separates scams from service messages, promotions and personal messages. */
   general: WordingModel;
-  /** Tells scams from what honest strangers send. A bank's wording from a phone number is not honest. */
+  /** Separates scams from genuine messages of strangers. A bank's wording from a phone number counts as a scam. */
   stranger: WordingModel;
 }
 

@@ -2,7 +2,7 @@ import {detectOtpPurpose} from '../detectOtpPurpose';
 
 const CODE = '000000';
 
-it.each([
+test.each([
   ['login', 'Enter 000000 to finish logging in to Brindle.'],
   ['login', '000000 ist Ihr Anmeldecode für Brindle.'],
   ['login', 'Brindleのログイン用コードは000000です。'],
@@ -21,7 +21,7 @@ it.each([
   expect(detectOtpPurpose(text, CODE)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['unknown', 'Your code is 000000. Never share it to receive a payment.'],
   ['login', 'Your login code is 000000, do not share it for any transaction.'],
   ['login', 'Sign in with 000000. If this was not you, reset your password.'],
@@ -31,7 +31,7 @@ it.each([
   expect(detectOtpPurpose(text, CODE)).toBe(expected);
 });
 
-it('prefers the sentence that holds the code', () => {
+test('prefers the sentence that holds the code', () => {
   expect(
     detectOtpPurpose(
       'Your login code is 000000. Get free delivery this week.',
@@ -40,13 +40,13 @@ it('prefers the sentence that holds the code', () => {
   ).toBe('login');
 });
 
-it('prefers an account change to the login that it mentions', () => {
+test('prefers an account change to the login that it mentions', () => {
   expect(
     detectOtpPurpose('Use 000000 to reset your login password.', CODE),
   ).toBe('account_change');
 });
 
-it('does not read a brand name as a payment', () => {
+test('does not read a brand name as a payment', () => {
   expect(detectOtpPurpose('Your Brindle Pay code is 000000.', CODE)).toBe(
     'unknown',
   );

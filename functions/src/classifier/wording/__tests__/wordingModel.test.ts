@@ -6,29 +6,29 @@ const MODEL = new Map([
   ['w:hello', -1],
 ]);
 
-it('scores unknown wording as 0', () => {
+test('scores unknown wording as 0', () => {
   expect(scoreWording(MODEL, ['guten', 'morgen'])).toBe(0);
 });
 
-it('ignores numbers, punctuation and masks', () => {
+test('ignores numbers, punctuation and masks', () => {
   expect(scoreWording(MODEL, ['claim', '0000', '!', 'aaaa', 'prize'])).toBe(
     scoreWording(MODEL, ['claim', 'prize']),
   );
 });
 
-it('applies the weight of a phrase group to words that have no weight', () => {
+test('applies the weight of a phrase group to words that have no weight', () => {
   const model = new Map([['g:urgency', 2]]);
 
   expect(scoreWording(model, ['account', 'blocked'])).toBeGreaterThan(0);
 });
 
-it('finds the run of words with the highest weight', () => {
+test('finds the run of words with the highest weight', () => {
   expect(
     findStrongestPhrase(MODEL, ['hello', 'claim', 'your', 'prize', 'hello']),
   ).toEqual({start: 1, end: 4});
 });
 
-it('does not extend a phrase across punctuation', () => {
+test('does not extend a phrase across punctuation', () => {
   expect(findStrongestPhrase(MODEL, ['claim', '.', 'prize'])).toEqual({
     start: 2,
     end: 3,
