@@ -46,6 +46,19 @@ describe('the notification', () => {
     expect(app.phone.shade.getAlertCount()).toBe(2);
   });
 
+  test('drops a text that becomes suspicious and keeps the earlier ones', async () => {
+    const app = await createTrialApp();
+    await receiveText(app, {body: 'Earlier'});
+    app.backend.setVerdict(SUSPICIOUS_VERDICT);
+
+    await receiveText(app);
+
+    expect(app.phone.shade.getNotifications()).toMatchObject([
+      {channel: 'warnings'},
+      {channel: 'messages', lines: [{text: 'Earlier'}]},
+    ]);
+  });
+
   test('loses its warning silently when the cloud clears the text', async () => {
     const app = await createTrialApp();
 

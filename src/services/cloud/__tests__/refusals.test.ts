@@ -1,5 +1,8 @@
 import {receiveText} from '../../../../dev/testing/actions';
-import {createTrialApp} from '../../../../dev/testing/cloudActions';
+import {
+  createTrialApp,
+  subscribeYearly,
+} from '../../../../dev/testing/cloudActions';
 import {forceCheckError, getCheckRequests, getCloudState} from './cloudChecks';
 
 test('a 401 gets one token refresh', async () => {
@@ -34,4 +37,16 @@ test('no further text is uploaded once the server has ended the entitlement', as
   await receiveText(app);
 
   expect(getCheckRequests(app)).toHaveLength(1);
+});
+
+test('a refusal keeps the check queued while a purchase awaits verification', async () => {
+  const app = await createTrialApp();
+  app.backend.holdCalls('verifyPurchase');
+  await subscribeYearly(app);
+  forceCheckError(app, 'not_entitled');
+
+  await receiveText(app);
+
+  expect(getCheckRequests(app)).toHaveLength(1);
+  expect(await getCloudState(app)).toBe('queued');
 });

@@ -86,3 +86,15 @@ test('turning crash reports off discards the stored ones', async () => {
 
   expect(getBodies(app)).toEqual([]);
 });
+
+test('turning diagnostics off during a slow sign-in stops the upload', async () => {
+  const app = await createSignedInApp();
+  const releaseCalls = app.backend.holdCalls('signIn');
+  await updateSettings(app, {diagnosticsEnabled: true});
+
+  await updateSettings(app, {diagnosticsEnabled: false});
+  releaseCalls();
+  await app.waitUntilIdle();
+
+  expect(getBodies(app)).toEqual([]);
+});

@@ -31,6 +31,17 @@ describe('the trial', () => {
     expect(app.services.settings.store.getState().cloudEnabled).toBe(false);
   });
 
+  test('saves declined cloud checks before the server responds', async () => {
+    const app = await createSignedInApp();
+    await app.services.settings.update({cloudEnabled: true});
+    app.backend.holdCalls('startTrial');
+
+    void app.services.entitlements.startTrial({cloudEnabled: false});
+    await app.waitUntilIdle();
+
+    expect(app.services.settings.store.getState().cloudEnabled).toBe(false);
+  });
+
   test('expires after 14 days without a connection', async () => {
     const app = await createTrialApp();
     app.phone.setOnline(false);

@@ -3,6 +3,7 @@ import {
   resumeApp,
   waitForever,
 } from '../../../../dev/testing/actions';
+import {createTrialApp} from '../../../../dev/testing/cloudActions';
 import {createTestApp} from '../../../../dev/testing/createTestApp';
 import {
   ADDRESSES,
@@ -121,6 +122,42 @@ describe('never deletes', () => {
     const app = await receiveWithCleanupOn();
     const [message] = await listMessages(app);
     await app.services.messages.setOverride(message, 'safe');
+
+    await app.advanceTime(2 * DAY_MS);
+
+    expect(listSystemBodies(app)).toEqual([BODIES.otp]);
+  });
+
+  test('a code in an MMS', async () => {
+    const app = await createTestApp();
+    await app.services.codeCleanup.setEnabled(true);
+    await app.phone.receiveMms({address: ADDRESSES.bank, body: BODIES.otp});
+
+    await app.advanceTime(2 * DAY_MS);
+
+    expect(listSystemBodies(app)).toEqual([BODIES.otp]);
+  });
+
+  test('a delivery code', async () => {
+    const app = await createTrialApp();
+    app.backend.setVerdict({otpPurpose: 'delivery'});
+    await app.services.codeCleanup.setEnabled(true);
+    await receiveText(app, {body: BODIES.otp});
+
+    await app.advanceTime(2 * DAY_MS);
+
+    expect(listSystemBodies(app)).toEqual([BODIES.otp]);
+  });
+
+  test('a code whose mistake report has not been sent', async () => {
+    const app = await receiveWithCleanupOn(BODIES.otp, {hasBackend: true});
+    const [message] = await listMessages(app);
+    await app.services.settings.update({reportsEnabled: true});
+    app.phone.setOnline(false);
+    await app.services.reports.submitReport(message, {
+      suggestedCategory: 'safe',
+      note: '',
+    });
 
     await app.advanceTime(2 * DAY_MS);
 

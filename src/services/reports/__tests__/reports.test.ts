@@ -116,3 +116,15 @@ test('a report that waits for Undo is not shown as failed', async () => {
     willRetry: true,
   });
 });
+
+test('turning reports off during a slow sign-in stops the upload', async () => {
+  const app = await createReportingApp();
+  const releaseCalls = app.backend.holdCalls('signIn');
+  await submitReport(app);
+
+  await app.services.settings.update({reportsEnabled: false});
+  releaseCalls();
+  await app.waitUntilIdle();
+
+  expect(getBodies(app)).toEqual([]);
+});
