@@ -7,14 +7,22 @@ import type {
   Unsubscribe,
 } from '../native/adapters';
 import {migrate} from './migrations/migrate';
+import {createStatement} from './statements';
+
+interface WriteOptions {
+  /** Notifies no change listener. */
+  isSilent?: boolean;
+  /**
+   * For a write that can change thousands of pages. The commit is as durable as any other,
+   * but leaves the checkpoint, which writes those pages again, to a later write.
+   */
+  defersCheckpoint?: boolean;
+}
 
 export interface Database {
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
-  /** Runs `statements` in one transaction, then notifies the change listeners unless `isSilent`. */
-  write(
-    statements: SqlStatement[],
-    options?: {isSilent: boolean},
-  ): Promise<void>;
+  /** Runs `statements` in one transaction, then notifies the change listeners. */
+  write(statements: SqlStatement[], options?: WriteOptions): Promise<void>;
   notifyListeners(): void;
   onChange(listener: () => void): Unsubscribe;
   /** Closes the connection. The next query or write reopens it. */
@@ -33,6 +41,20 @@ const CONNECTION_PRAGMAS = [
   // 16 MB holds the index pages that successive import batches change.
   'PRAGMA cache_size = -16000',
 ];
+
+const PAGE_BYTES = 4096;
+
+/** A commit runs a checkpoint once the WAL has `pageCount` pages, and a longer WAL file then shrinks. */
+function buildWalLimitPragmas(pageCount: number): SqlStatement[] {
+  return [
+    createStatement(`PRAGMA wal_autocheckpoint = ${pageCount}`),
+    createStatement(`PRAGMA journal_size_limit = ${pageCount * PAGE_BYTES}`),
+  ];
+}
+
+// The WAL is normally short, because the first query after a process is killed reads all of it.
+const SHORT_WAL_PRAGMAS = buildWalLimitPragmas(1000);
+const LONG_WAL_PRAGMAS = buildWalLimitPragmas(10_000);
 
 async function openConnection(driver: SqlDriver): Promise<SqlConnection> {
   const connection = await driver.open();
@@ -78,13 +100,18 @@ export function createDatabase(driver: SqlDriver): Database {
 
     notifyListeners,
 
-    async write(statements, options) {
+    async write(statements, {isSilent = false, defersCheckpoint = false} = {}) {
       const pending = statements.filter(
         statement => statement.parameterRows.length > 0,
       );
       if (pending.length > 0) {
-        await runWithConnection(opened => opened.executeBatch(pending));
-        if (!options?.isSilent) {
+        await runWithConnection(opened =>
+          opened.executeBatch([
+            ...(defersCheckpoint ? LONG_WAL_PRAGMAS : SHORT_WAL_PRAGMAS),
+            ...pending,
+          ]),
+        );
+        if (!isSilent) {
           notifyListeners();
         }
       }

@@ -24,12 +24,15 @@ export async function markThreadsRead(
     parameters,
   );
   if (unreadRows.length > 0) {
-    await database.write([
-      createStatement(
-        `UPDATE messages SET is_read = 1, is_read_pending = 1 WHERE ${unreadCondition}`,
-        parameters,
-      ),
-    ]);
+    await database.write(
+      [
+        createStatement(
+          `UPDATE messages SET is_read = 1, is_read_pending = 1 WHERE ${unreadCondition}`,
+          parameters,
+        ),
+      ],
+      {defersCheckpoint: true},
+    );
   }
 }
 

@@ -1,7 +1,7 @@
 import type {Direction, MessageStatus} from '../domain/message';
 import {foldText} from '../domain/text/foldText';
 import type {Verdict} from '../domain/verdict';
-import type {SqlValue} from '../native/adapters';
+import type {SqlStatement, SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
 import {CLEAR_SENT_DRAFTS} from './draftRepository';
 import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
@@ -57,6 +57,9 @@ export interface StateUpdate {
   messageId: number;
   state: StoreState;
 }
+
+/** A batch this large is part of an import or a restore, so more batches follow it. */
+const MIN_BULK_MESSAGE_COUNT = 100;
 
 /** Lists the rows with `minTimestamp <= timestamp < beforeTimestamp`, hidden ones included. */
 export function listLocalHeaders(
@@ -158,22 +161,20 @@ function toThreadValues(message: NewMessage): SqlValue[] {
   ];
 }
 
-/** Stores one batch in one transaction. `newMessages` must be oldest first. */
-export function saveBatch(
-  database: Database,
-  newMessages: NewMessage[],
-  updates: StateUpdate[],
-): Promise<void> {
-  const newestByThreadId = new Map(
-    newMessages.map(message => [message.threadId, message]),
-  );
-  const codeThreadIds = new Set(
-    newMessages
-      .filter(({verdict}) => verdict.otpCode !== null)
-      .map(({threadId}) => threadId),
-  );
+function buildInsertionStatements(newMessages: NewMessage[]): SqlStatement[] {
+  if (newMessages.length === 0) {
+    return [];
+  }
+  const newestByThreadId = new Map<string, NewMessage>();
+  const codeThreadIds: string[] = [];
+  for (const message of newMessages) {
+    newestByThreadId.set(message.threadId, message);
+    if (message.verdict.otpCode !== null) {
+      codeThreadIds.push(message.threadId);
+    }
+  }
   const hasOutgoing = newMessages.some(({direction}) => direction === 'out');
-  return database.write([
+  return [
     ...createBulkStatements(
       buildThreadUpsert,
       [...newestByThreadId.values()].map(toThreadValues),
@@ -182,21 +183,37 @@ export function saveBatch(
       buildMessageInsert,
       newMessages.map(toMessageValues),
     ),
-    ...createBulkStatements(
-      valuesClause =>
-        `UPDATE threads SET has_sent_code = 1 WHERE id IN (${valuesClause}) AND NOT has_sent_code`,
-      [...codeThreadIds].map(threadId => [threadId]),
+    createStatement(
+      `UPDATE threads SET has_sent_code = 1 WHERE id ${IN_LIST} AND NOT has_sent_code`,
+      [toJsonList(codeThreadIds)],
     ),
     ...(hasOutgoing ? [CLEAR_SENT_DRAFTS] : []),
-    ...createBulkStatements(
-      buildStateUpdate,
-      updates.map(({messageId, state}) => [messageId, ...toStateValues(state)]),
-    ),
     ...buildInsertionSummaryStatements(
       newestByThreadId.keys(),
       newMessages.length,
     ),
-  ]);
+  ];
+}
+
+/** Stores one batch in one transaction. `newMessages` must be oldest first. */
+export function saveBatch(
+  database: Database,
+  newMessages: NewMessage[],
+  updates: StateUpdate[],
+): Promise<void> {
+  return database.write(
+    [
+      ...buildInsertionStatements(newMessages),
+      ...createBulkStatements(
+        buildStateUpdate,
+        updates.map(({messageId, state}) => [
+          messageId,
+          ...toStateValues(state),
+        ]),
+      ),
+    ],
+    {defersCheckpoint: newMessages.length >= MIN_BULK_MESSAGE_COUNT},
+  );
 }
 
 export async function isImportComplete(database: Database): Promise<boolean> {

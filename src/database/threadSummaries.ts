@@ -25,7 +25,8 @@ const INSERT_SUMMARIES = `INSERT INTO thread_summaries
     (${NEWEST_MESSAGE}),
     (${NEWEST_INCOMING_IN_TAB})
   )
-  WHERE t.id ${IN_LIST} AND NOT EXISTS (SELECT 1 FROM thread_summaries WHERE thread_id = t.id)`;
+  WHERE t.id IN (SELECT value FROM json_each(?)
+    WHERE NOT EXISTS (SELECT 1 FROM thread_summaries WHERE thread_id = value))`;
 
 // An inserted message changes no summary when its tab already shows a newer message that
 // qualifies for the tab in the same way. The parameter is the number of inserted messages.
@@ -66,10 +67,8 @@ export function buildInsertionSummaryStatements(
   threadIds: Iterable<string>,
   messageCount: number,
 ): SqlStatement[] {
-  return messageCount === 0
-    ? []
-    : [
-        createStatement(DELETE_SUPERSEDED_SUMMARIES, [messageCount]),
-        createStatement(INSERT_SUMMARIES, [toJsonList(threadIds)]),
-      ];
+  return [
+    createStatement(DELETE_SUPERSEDED_SUMMARIES, [messageCount]),
+    createStatement(INSERT_SUMMARIES, [toJsonList(threadIds)]),
+  ];
 }

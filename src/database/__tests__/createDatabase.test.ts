@@ -1,3 +1,5 @@
+import {copyFileSync, statSync} from 'node:fs';
+import {setUpDatabasePath} from '../../../dev/testing/setUpDatabasePath';
 import {createSqliteDriver} from '../../../dev/testing/sqliteDriver';
 import {createDatabase} from '../createDatabase';
 import {createStatement} from '../statements';
@@ -56,4 +58,52 @@ test('the database is empty after its files are deleted', async () => {
   await database.deleteFiles();
 
   expect(await database.query(SELECT_IMPORT_STATE)).toEqual([{is_complete: 0}]);
+});
+
+describe('a write that defers its checkpoint', () => {
+  const getDatabasePath = setUpDatabasePath();
+  const LARGE_WRITE_BYTES = 8_000_000;
+
+  async function writeLargeRow() {
+    const database = createDatabase(createSqliteDriver(getDatabasePath()));
+    await database.write(
+      [
+        createStatement('CREATE TABLE notes AS SELECT zeroblob(?) AS data', [
+          LARGE_WRITE_BYTES,
+        ]),
+      ],
+      {defersCheckpoint: true},
+    );
+    return database;
+  }
+
+  test('stays out of the main file', async () => {
+    await writeLargeRow();
+
+    expect(statSync(getDatabasePath()).size).toBeLessThan(LARGE_WRITE_BYTES);
+  });
+
+  test('is recovered from the files that a killed process leaves', async () => {
+    await writeLargeRow();
+    const copyPath = `${getDatabasePath()}.copy`;
+    copyFileSync(getDatabasePath(), copyPath);
+    copyFileSync(`${getDatabasePath()}-wal`, `${copyPath}-wal`);
+
+    const rows = await createDatabase(createSqliteDriver(copyPath)).query(
+      'SELECT length(data) AS byteCount FROM notes',
+    );
+
+    expect(rows).toEqual([{byteCount: LARGE_WRITE_BYTES}]);
+  });
+
+  test('has its WAL space freed by later writes', async () => {
+    const database = await writeLargeRow();
+
+    await database.write([COMPLETE_IMPORT]);
+    await database.write([createStatement('DELETE FROM import_state')]);
+
+    expect(statSync(`${getDatabasePath()}-wal`).size).toBeLessThan(
+      LARGE_WRITE_BYTES,
+    );
+  });
 });
