@@ -1,4 +1,5 @@
 import type {Category} from '../domain/verdict';
+import type {SqlStatement} from '../native/adapters';
 import type {Database} from './createDatabase';
 import {
   buildDraftStatements,
@@ -18,15 +19,22 @@ export interface MessageSelection {
   drafts?: Draft[];
 }
 
-export function listThreadContents(
+/** Lists the visible messages of `threadIds`, and their distinct categories. An outgoing message counts as safe. */
+export async function readThreadContents(
   database: Database,
   threadIds: string[],
-): Promise<{id: number; incomingCategory: Category | null}[]> {
-  return database.query(
-    `SELECT id, iif(direction = 'in', displayed_category, NULL) AS incomingCategory
+): Promise<{messageIds: number[]; categories: Category[]}> {
+  // One row of JSON arrays is read several times faster than a row per message.
+  const [row] = await database.query<{ids: string; categories: string}>(
+    `SELECT json_group_array(id) AS ids,
+       json_group_array(DISTINCT iif(direction = 'in', displayed_category, 'safe')) AS categories
      FROM messages WHERE delete_after IS NULL AND thread_id ${IN_LIST}`,
     [toJsonList(threadIds)],
   );
+  return {
+    messageIds: JSON.parse(row?.ids ?? '[]') as number[],
+    categories: JSON.parse(row?.categories ?? '[]') as Category[],
+  };
 }
 
 /**
@@ -38,19 +46,22 @@ export function setDeletionTime(
   {messageIds, threadIds, drafts = []}: MessageSelection,
   deleteAfter: number | null,
 ): Promise<void> {
-  return database.write([
-    createStatement(
-      `UPDATE messages SET delete_after = ? WHERE id ${IN_LIST}`,
-      [deleteAfter, toJsonList(messageIds)],
-    ),
-    ...buildDraftStatements(
-      deleteAfter === null
-        ? drafts
-        : drafts.map(draft => ({...draft, body: ''})),
-    ),
-    CLEAR_SENT_DRAFTS,
-    ...buildSummaryStatements(threadIds),
-  ]);
+  return database.write(
+    [
+      createStatement(
+        `UPDATE messages SET delete_after = ? WHERE id ${IN_LIST}`,
+        [deleteAfter, toJsonList(messageIds)],
+      ),
+      ...buildDraftStatements(
+        deleteAfter === null
+          ? drafts
+          : drafts.map(draft => ({...draft, body: ''})),
+      ),
+      CLEAR_SENT_DRAFTS,
+      ...buildSummaryStatements(threadIds),
+    ],
+    {defersCheckpoint: true},
+  );
 }
 
 export function listDueDeletions(
@@ -65,10 +76,10 @@ export function listDueDeletions(
   );
 }
 
-/** Removes the rows, and each emptied thread that holds no rule or draft, leaving no text in the files. */
-export async function purgeMessages(
+async function eraseMessages(
   database: Database,
   {messageIds, threadIds}: MessageSelection,
+  summaryStatements: SqlStatement[],
 ): Promise<void> {
   if (messageIds.length === 0) {
     return;
@@ -77,9 +88,29 @@ export async function purgeMessages(
     createStatement(`DELETE FROM messages WHERE id ${IN_LIST}`, [
       toJsonList(messageIds),
     ]),
-    ...buildSummaryStatements(threadIds),
+    ...summaryStatements,
     buildEmptyThreadDeletion(threadIds),
   ]);
   // secure_delete clears the main file only; the WAL keeps old pages until it is truncated.
   await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Removes the rows, and each emptied thread that holds no rule or draft, leaving no text in the files. */
+export function purgeMessages(
+  database: Database,
+  selection: MessageSelection,
+): Promise<void> {
+  return eraseMessages(
+    database,
+    selection,
+    buildSummaryStatements(selection.threadIds),
+  );
+}
+
+/** Like `purgeMessages`, for hidden rows. No summary names them, and a rebuild would read each remaining one. */
+export function purgeHiddenMessages(
+  database: Database,
+  selection: MessageSelection,
+): Promise<void> {
+  return eraseMessages(database, selection, []);
 }

@@ -1,5 +1,5 @@
 import {
-  listThreadContents,
+  readThreadContents,
   setDeletionTime,
   type MessageSelection,
 } from '../../database/deletionRepository';
@@ -43,16 +43,16 @@ export function createDeletionService(
         await requireRole(device);
         throw new MessagingError('importIncomplete');
       }
-      const contents = await listThreadContents(database, threadIds);
+      const {messageIds, categories} = await readThreadContents(
+        database,
+        threadIds,
+      );
       return {
         threadIds,
-        messageIds: contents.map(message => message.id),
+        messageIds,
         drafts: await listDrafts(database, threadIds),
         exceedsTab:
-          tab !== 'all' &&
-          contents.some(
-            ({incomingCategory}) => (incomingCategory ?? 'safe') !== tab,
-          ),
+          tab !== 'all' && categories.some(category => category !== tab),
       };
     },
 

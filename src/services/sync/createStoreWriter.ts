@@ -1,6 +1,6 @@
 import {
   listDueDeletions,
-  purgeMessages,
+  purgeHiddenMessages,
 } from '../../database/deletionRepository';
 import {
   confirmReadStates,
@@ -118,7 +118,7 @@ export function createStoreWriter({
         }),
       writeToStore: keys => sms.deleteMessages(table, keys),
       confirmWrites: writes =>
-        purgeMessages(database, {
+        purgeHiddenMessages(database, {
           messageIds: writes.map(write => write.messageId),
           threadIds: writes.map(write => write.threadId),
         }),
