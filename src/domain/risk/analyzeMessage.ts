@@ -35,7 +35,8 @@ export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
   const plainLinks = findLinks(textWithoutDisguises);
   const verbatimProse = maskLinks(textWithoutDisguises, plainLinks);
   const prose = normalizeCharacters(verbatimProse);
-  const tokens = tokenize(foldText(verbatimProse));
+  const foldedProse = foldText(verbatimProse);
+  const tokens = tokenize(foldedProse);
   const senderRole = getSenderRole(input);
   const hasLink = verbatimProse !== text;
   const canHavePretext =
@@ -44,7 +45,15 @@ export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
   const phrases = canHavePretext
     ? findAllPhrases(tokens)
     : findBasePhrases(tokens);
-  const wording = {sender, senderRole, verbatimProse, prose, tokens, phrases};
+  const wording = {
+    sender,
+    senderRole,
+    verbatimProse,
+    prose,
+    foldedProse,
+    tokens,
+    phrases,
+  };
   const webLinks = hasLink
     ? classifyWebLinks(plainLinks, disguisedLinks, wording)
     : [];
@@ -53,6 +62,7 @@ export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
     senderRole,
     verbatimProse,
     prose,
+    foldedProse,
     tokens,
     phrases,
     webLinks,

@@ -10,7 +10,9 @@ export interface MessageWording {
   verbatimProse: string;
   /** `verbatimProse` with normalized characters. */
   prose: string;
-  /** The tokens of the folded `verbatimProse`. */
+  /** `foldText(verbatimProse)`. */
+  foldedProse: string;
+  /** The tokens of `foldedProse`. */
   tokens: string[];
   phrases: PhraseMatch[];
 }

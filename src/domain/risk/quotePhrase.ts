@@ -1,14 +1,12 @@
-import {foldText} from '../text/foldText';
 import {mapToOriginalRanges} from '../text/mapToOriginalRanges';
 import type {MessageWording} from './messageAnalysis';
 import type {PhraseMatch} from './phrases/matchPhrases';
 
 /** Returns `phrase` as the message spells it. */
 export function quotePhrase(
-  {verbatimProse, tokens}: MessageWording,
+  {verbatimProse, foldedProse, tokens}: MessageWording,
   phrase: Pick<PhraseMatch, 'start' | 'end'>,
 ): string {
-  const foldedProse = foldText(verbatimProse);
   const foldedRange = {start: 0, end: 0};
   tokens.slice(0, phrase.end).forEach((token, tokenIndex) => {
     const tokenStart = foldedProse.indexOf(token, foldedRange.end);

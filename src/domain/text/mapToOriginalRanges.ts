@@ -17,17 +17,23 @@ export function mapToOriginalRanges(
   if (foldedRanges.length === 0 || isPlainAscii(text)) {
     return foldedRanges;
   }
-  const sourceRanges = getSourceRanges(text);
+  const sourceRanges = getSourceRanges(
+    text,
+    foldedRanges.reduce((maxEnd, {end}) => Math.max(maxEnd, end), 0),
+  );
   return foldedRanges.map(({start, end}) => ({
     start: sourceRanges[start]?.start ?? text.length,
     end: sourceRanges[end - 1]?.end ?? text.length,
   }));
 }
 
-/** Returns, for each index of the folded text, its source range in `text`. */
-function getSourceRanges(text: string): TextRange[] {
+/** Returns, for each index of the folded text up to at least `lastIndex`, its source range in `text`. */
+function getSourceRanges(text: string, lastIndex: number): TextRange[] {
   const sourceRanges: TextRange[] = [];
   for (const match of text.matchAll(SEGMENTS)) {
+    if (sourceRanges.length > lastIndex) {
+      break;
+    }
     const [segment, asciiRun] = match;
     const start = match.index;
     const end = start + segment.length;
