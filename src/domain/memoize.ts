@@ -1,4 +1,5 @@
-const MAX_ENTRY_COUNT = 2000;
+/** More than the senders of a large inbox, so that an import computes each once. */
+const MAX_ENTRY_COUNT = 8000;
 
 const caches: Map<string, unknown>[] = [];
 

@@ -1,7 +1,8 @@
 import {memoize} from '../memoize';
 
-/** U+0660 is the first decimal digit outside ASCII. */
-const POSSIBLE_NON_ASCII_DIGIT = /[\u0660-\uffff]/;
+/** Faster than `\p{Nd}`. Its ranges hold every other digit, but no CJK ideograph or typographic punctuation. */
+const POSSIBLE_NON_ASCII_DIGIT =
+  /[\u0660-\u1c59\ua620-\uabf9\ud800-\ud83b\ud83e\uff10-\uff19]/;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 const NON_ASCII_DIGITS = /\p{Nd}(?<![0-9])/gu;
 

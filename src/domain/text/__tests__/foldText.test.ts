@@ -14,6 +14,14 @@ describe('normalizeDigits', () => {
     expect(normalizeDigits(digits)).toBe('0123456789');
   });
 
+  test('converts every decimal digit of Unicode', () => {
+    const digits = Array.from({length: 0x20000}, (_, codePoint) =>
+      String.fromCodePoint(codePoint),
+    ).filter(character => /\p{Nd}/u.test(character));
+
+    expect(digits.map(normalizeDigits).join('')).toMatch(/^(0123456789)+$/);
+  });
+
   test('keeps characters that are not decimal digits', () => {
     expect(normalizeDigits('कोड 42 ½ Ⅳ 四')).toBe('कोड 42 ½ Ⅳ 四');
   });
