@@ -1,9 +1,9 @@
-import {RULES_VERSION} from '../../domain/classifyMessageLocally';
-import {saveContactChanges} from '../contactRepository';
-import {listOutdatedMessages} from '../verdictRepository';
 import {createTestApp} from '../../../dev/testing/createTestApp';
 import {ADDRESSES, buildRow} from '../../../dev/testing/factories';
+import {RULES_VERSION} from '../../domain/classifyMessageLocally';
+import {saveContactChanges} from '../contactRepository';
 import {createDatabase} from '../createDatabase';
+import {listOutdatedMessages} from '../verdictRepository';
 
 const {friend, colleague} = ADDRESSES;
 

@@ -27,7 +27,7 @@ describe('classifyMessageLocally', () => {
     });
   });
 
-  test('scores a saved contact like any other sender', () => {
+  test('applies the base signals to a saved contact', () => {
     const input = {
       text: 'Account blocked, pay now: bit.ly/a1',
       sender: '+14155550132',

@@ -27,6 +27,7 @@ const COMPANY_HOTLINE = /^\+?[01]?[ (.-]*800/;
 /** A browser ignores what precedes the @ in https://bank.example@other.example. */
 const USER_INFO = /^https?:\/\/[^/?#]*@/;
 
+/** Finds the links, tokens and phrases of `input` that the signals read. */
 export function analyzeMessage(input: ClassificationInput): MessageAnalysis {
   const {sender} = input;
   const text = normalizeWhitespace(input.text);

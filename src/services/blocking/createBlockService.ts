@@ -4,7 +4,7 @@ import {
   setBlockSource,
   type BlockSource,
 } from '../../database/blockRepository';
-import {isImportComplete} from '../../database/syncRepository';
+import {isImportComplete} from '../../database/importStateRepository';
 import {getThread} from '../../database/threadRepository';
 import {canReplyTo} from '../../domain/address/canReplyTo';
 import {normalizeAddress} from '../../domain/address/normalizeAddress';

@@ -4,7 +4,7 @@ import {
   type MessageSelection,
 } from '../../database/deletionRepository';
 import {listDrafts} from '../../database/draftRepository';
-import {isImportComplete} from '../../database/syncRepository';
+import {isImportComplete} from '../../database/importStateRepository';
 import type {InboxTab} from '../../domain/thread';
 import {TASK_NAMES} from '../../native/taskNames';
 import type {NotificationService} from '../notifications/createNotificationService';

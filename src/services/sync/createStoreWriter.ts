@@ -12,7 +12,7 @@ import type {StoreKey, StoreTable} from '../../native/NativeTextwardSms';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
 import {canUseSystemStore} from '../device/createDeviceService';
 import type {ServiceContext} from '../serviceContext';
-import {getStorableBody} from './matchMessages';
+import {getStorableBody} from './getStorableBody';
 import {BATCH_SIZE, STORE_TABLES} from './readHeaderBatch';
 
 export type StoreWriter = ReturnType<typeof createStoreWriter>;

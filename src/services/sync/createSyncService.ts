@@ -4,7 +4,7 @@ import {countMessages} from '../../database/messageRepository';
 import {
   isImportComplete,
   markImportComplete,
-} from '../../database/syncRepository';
+} from '../../database/importStateRepository';
 import type {StoreChange} from '../../native/NativeTextwardSms';
 import {createCoalescedTask} from '../concurrency/createCoalescedTask';
 import type {ContactService} from '../contacts/createContactService';

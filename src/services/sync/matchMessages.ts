@@ -1,34 +1,11 @@
 import type {LocalHeader} from '../../database/syncRepository';
-import type {Direction} from '../../domain/message';
-import type {
-  StoreContent,
-  StoreHeader,
-  StoreTable,
-} from '../../native/NativeTextwardSms';
-
-/** A message to ingest. `header.id` is meaningful only when `isStored`. */
-export interface SourceMessage {
-  header: StoreHeader;
-  content: StoreContent;
-  isStored: boolean;
-}
+import type {StoreHeader, StoreTable} from '../../native/NativeTextwardSms';
+import {getStorableBody} from './getStorableBody';
+import {getDirection, type SourceMessage} from './sourceMessage';
 
 export interface Match {
   header: StoreHeader;
   local: LocalHeader;
-}
-
-export function getDirection(header: StoreHeader): Direction {
-  return header.box === 'inbox' ? 'in' : 'out';
-}
-
-// Babel rewrites /\p{Cs}/u to a pattern that also consumes the character before a low surrogate.
-const UNPAIRED_SURROGATE =
-  /[\ud800-\udbff](?![\udc00-\udfff])|[\udc00-\udfff](?<![\ud800-\udbff].)/g;
-
-/** Returns `body` as the database holds it: UTF-8 cannot encode an unpaired surrogate. */
-export function getStorableBody(body: string | null): string {
-  return (body ?? '').replace(UNPAIRED_SURROGATE, '\ufffd');
 }
 
 function isSameRow(table: StoreTable, header: StoreHeader, local: LocalHeader) {
