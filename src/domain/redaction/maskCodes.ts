@@ -10,8 +10,9 @@ const SHORT_WORD =
   /(?<![A-Za-z\d])(?:[A-Za-z\d]{6,8}|[A-Z\d]{3,4}-[A-Z\d]{3,4})(?![A-Za-z\d])/g;
 /** A long token in a path or query, such as the secret of a sign-in link. */
 const LINK_TOKEN = /(?<=[/=#])[\w-]{9,}/g;
-/** "Rs5000" and "OTP4821" lose only their number, and "24hours" is no code. */
-const LABELLED_NUMBER = /^[A-Za-z]+\d{4,}$|^\d{1,3}(?:hours|days|mins)$/i;
+/** "Rs5000" and "OTP-4821" lose only their number, and "24hours" is no code. */
+const LABELLED_NUMBER =
+  /^(?:[a-z]+|(?:otp|pin|code)-)\d{4,}$|^\d{1,3}(?:hours|days|mins)$/i;
 /** Group 1 is the scheme and user info, group 2 the host and port. */
 const LINK_AUTHORITY = /^((?:[a-z]+:\/\/)?(?:[^/?#\\]*@)?)([^/?#\\]*)/i;
 /** Neither part of a token nor a separator, so no match includes a host. */

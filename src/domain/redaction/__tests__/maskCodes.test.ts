@@ -8,6 +8,7 @@ test.each([
   ['Your code is 482913', 'Your code is 000000'],
   ['Your code is 482 913', 'Your code is 000 000'],
   ['G-482913 is your verification code', 'G-000000 is your verification code'],
+  ['Pay with OTP-4821', 'Pay with OTP-0000'],
   ['Your OTP is ४८२९१३', 'Your OTP is 000000'],
   ['Your passcode is HX4R9P', 'Your passcode is AA0A0A'],
   ['Your verification code is: WKZRTB', 'Your verification code is: AAAAAA'],
@@ -23,6 +24,7 @@ test.each([
 test.each([
   ['Door 7731, locker 55 12', 'Door 0000, locker 00 00'],
   ['Use k3Jd9x or X7K-9QP', 'Use a0Aa0a or A0A-0AA'],
+  ['Type WDJB-4821', 'Type AAAA-0000'],
   ['Paid Rs5000', 'Paid Rs0000'],
   ['https://shop2024.example/t/7731', 'https://shop2024.example/t/0000'],
   [
