@@ -102,3 +102,15 @@ test('does not shorten a subscription with an older receipt', async () => {
 
   expect(await readEntitlement(user.uid)).toMatchObject(renewal);
 });
+
+test('does not shorten a trial with a receipt that expires sooner', async () => {
+  const user = await createTrialUser();
+  const {expiresAt} = await readEntitlement(user.uid);
+
+  await user.call('verifyPurchase', {token: signReceipt(buildReceipt(2))});
+
+  expect(await readEntitlement(user.uid)).toMatchObject({
+    tier: 'pro',
+    expiresAt,
+  });
+});

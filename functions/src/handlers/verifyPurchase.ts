@@ -49,7 +49,13 @@ async function assignReceipt(
     const {trialStartedAt} = entitlementDocumentSchema.parse(holder.data());
     transaction.update(holder.ref, createUnpaidEntitlement(trialStartedAt));
   }
-  const pro: EntitlementDocument = {...current, ...receipt, tier: 'pro'};
+  const pro: EntitlementDocument = {
+    ...current,
+    tier: 'pro',
+    receiptId: receipt.receiptId,
+    // A running trial may outlast the receipt.
+    expiresAt: Math.max(receipt.expiresAt, current.expiresAt ?? 0),
+  };
   transaction.set(snapshot.ref, pro, {merge: true});
   return pro;
 }
