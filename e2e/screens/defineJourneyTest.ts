@@ -4,7 +4,7 @@ import {test} from '../support/fixtures';
 import type {Journey, JourneyContext} from './journey';
 import {waitUntilStable} from './waitUntilStable';
 
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const START_TIME = Date.parse('2026-03-12T09:41:00Z');
 const MAX_TOAST_DURATION_MS = 6000;

@@ -1,11 +1,12 @@
 import path from 'node:path';
 
-/** The field and the option of the panel that select each captured display. */
+/** The options of the panel's Display section for each captured display, keyed by field name. */
 export const DISPLAYS = {
-  '390': ['Screen size', '390 × 844'],
-  '320': ['Screen size', '320 × 640'],
-  'large-text': ['Font size', '200%'],
-} as const;
+  '390': {},
+  '320': {'Screen size': '320 × 640'},
+  '390-large-text': {'Font size': '200%'},
+  '320-large-text': {'Screen size': '320 × 640', 'Font size': '200%'},
+} satisfies Record<string, Record<string, string>>;
 
 export function getScreenshotDirectory(
   displayName: string,

@@ -11,14 +11,16 @@ const SCREENSHOT_STYLE = `
   * {outline: none !important}
 `;
 
-for (const [displayName, [fieldName, option]] of Object.entries(DISPLAYS)) {
+for (const [displayName, options] of Object.entries(DISPLAYS)) {
   test.describe(displayName, () => {
     for (const journey of JOURNEYS) {
       const directory = getScreenshotDirectory(displayName, journey.name);
       defineJourneyTest(journey, {
         async setUpPhone({panel}) {
           await rm(directory, {recursive: true, force: true});
-          await panel.setDisplay(fieldName, option);
+          for (const [fieldName, label] of Object.entries<string>(options)) {
+            await panel.setDisplay(fieldName, label);
+          }
         },
         async inspectScene({phone, name, index, colorScheme}) {
           const prefix = String(index + 1).padStart(2, '0');
