@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useQuery} from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +6,7 @@ import {AppText} from '../../shared/components/AppText';
 import {EmptyState} from '../../shared/components/EmptyState';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
+import {RecyclingList} from '../../shared/components/RecyclingList';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {spacing} from '../../shared/theme/tokens';
@@ -56,7 +56,7 @@ function BlockedList() {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={query.data}
       keyExtractor={thread => thread.id}
       renderItem={({item}) => <BlockedRow thread={item} />}

@@ -1,4 +1,4 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {
   useEffect,
   useImperativeHandle,
@@ -17,6 +17,7 @@ import type {Cursor} from '../../database/paging';
 import type {Message} from '../../domain/message';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
+import {RecyclingList} from '../../shared/components/RecyclingList';
 import {formatDayLabel} from '../../shared/format/time';
 import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
@@ -159,7 +160,7 @@ function LoadedMessageList({
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={items}
         keyExtractor={message => message.id}

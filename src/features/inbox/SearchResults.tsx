@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useEffect, useRef} from 'react';
@@ -12,6 +12,7 @@ import type {ThreadSummary} from '../../domain/thread';
 import {EmptyState} from '../../shared/components/EmptyState';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
+import {RecyclingList} from '../../shared/components/RecyclingList';
 import {SectionLabel} from '../../shared/components/SectionLabel';
 import {useDebouncedValue} from '../../shared/hooks/useDebouncedValue';
 import {spacing} from '../../shared/theme/tokens';
@@ -97,7 +98,7 @@ export function SearchResults({query}: {query: string}) {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       keyExtractor={({section, summary}) =>
@@ -117,6 +118,9 @@ export function SearchResults({query}: {query: string}) {
           </SectionLabel>
         )
       }
+      // When many rows of unequal height leave at once, a pooled cell can keep an index
+      // past the end, and FlashList throws: github.com/Shopify/flash-list/issues/2440.
+      maxItemsInRecyclePool={0}
       onScroll={handleScroll}
       onEndReached={messages.loadNextPage}
       onEndReachedThreshold={1.5}

@@ -1,10 +1,11 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, type ReactElement} from 'react';
 import type {ThreadCursor} from '../../database/threadRepository';
 import type {InboxTab, ThreadFolder, ThreadSummary} from '../../domain/thread';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
+import {RecyclingList} from '../../shared/components/RecyclingList';
 import {useServices} from '../common/ServicesContext';
 import {usePagedQuery} from '../common/usePagedQuery';
 import {useThreadActions} from '../common/useThreadActions';
@@ -56,7 +57,7 @@ export function ThreadList({
   }
   return (
     <>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={items}
         keyExtractor={({thread}) => thread.id}

@@ -1,4 +1,4 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +7,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {EmptyState} from '../../shared/components/EmptyState';
 import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
+import {RecyclingList} from '../../shared/components/RecyclingList';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {SectionLabel} from '../../shared/components/SectionLabel';
@@ -54,7 +55,7 @@ function CodeList() {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       keyExtractor={item => item.key}
