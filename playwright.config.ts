@@ -17,7 +17,7 @@ export default defineConfig({
   expect: {timeout: 20_000},
   reporter: 'list',
   projects: [
-    {name: 'behavior', testIgnore: 'screens/**'},
+    {name: 'behavior', testIgnore: 'e2e/screens/**'},
     {
       name: 'accessibility',
       testMatch: 'screens/accessibility.spec.ts',
