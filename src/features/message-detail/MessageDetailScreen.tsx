@@ -8,12 +8,9 @@ import {IncomingDetail} from './IncomingDetail';
 import {OutgoingDetail} from './OutgoingDetail';
 import {useMessage} from './useMessage';
 
-export function MessageDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'MessageDetail'>) {
+export function MessageDetailScreen({route}: ScreenProps<'MessageDetail'>) {
   return (
-    <Sheet onClose={() => navigation.goBack()}>
+    <Sheet>
       <MessageDetail messageId={route.params.messageId} />
     </Sheet>
   );

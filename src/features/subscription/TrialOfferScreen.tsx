@@ -20,7 +20,7 @@ const BENEFITS = [
 export function TrialOfferScreen({navigation}: ScreenProps<'TrialOffer'>) {
   const {t} = useTranslation();
   return (
-    <Sheet onClose={() => navigation.goBack()}>
+    <Sheet>
       <AppText role="heading" variant="headline" style={styles.title}>
         {t('subscription.offer.title')}
       </AppText>

@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,21 +14,32 @@ import type {Theme} from '../theme/theme';
 import {MIN_TOUCH_TARGET, radii, spacing} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
 
-interface SheetProps {
-  /** Called after a swipe, a backdrop press or the back button has closed the sheet. */
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/**
- * Opens when mounted and covers its parent, so render it as the root of a
- * transparent modal route or as the last sibling of a `Screen`.
- */
-export function Sheet({onClose, children}: SheetProps) {
+/** The root of a transparent modal route. It opens when mounted, and removes the route once closed. */
+export function Sheet({children}: {children: ReactNode}) {
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
+  const navigation = useNavigation();
   const sheetRef = useRef<BottomSheet>(null);
-  useBackHandler(() => sheetRef.current?.close());
+  const isClosingRef = useRef(false);
+
+  /** With `target`, the action pops this route even when it is covered, and nothing when it is gone. */
+  function removeRoute(): void {
+    navigation.dispatch({
+      ...StackActions.pop(),
+      target: navigation.getState()?.key,
+    });
+  }
+
+  // A press while the sheet is closing is meant for the screen below.
+  useBackHandler(() => {
+    if (isClosingRef.current) {
+      removeRoute();
+      return false;
+    }
+    isClosingRef.current = true;
+    sheetRef.current?.close();
+    return true;
+  });
 
   return (
     <BottomSheet
@@ -41,7 +53,10 @@ export function Sheet({onClose, children}: SheetProps) {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onClose={onClose}>
+      onAnimate={(_fromIndex, toIndex) => {
+        isClosingRef.current = toIndex === -1;
+      }}
+      onClose={removeRoute}>
       <BottomSheetScrollView>
         <View
           style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>

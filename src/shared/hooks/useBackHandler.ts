@@ -2,8 +2,11 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {BackHandler} from 'react-native';
 
-/** Replaces the hardware back action with `onBack` while the screen is focused and `isEnabled`. */
-export function useBackHandler(onBack: () => void, isEnabled = true): void {
+/**
+ * Replaces the hardware back action with `onBack` while the screen is focused and
+ * `isEnabled`. When `onBack` returns false, the press goes on to the next handler.
+ */
+export function useBackHandler(onBack: () => unknown, isEnabled = true): void {
   useFocusEffect(
     useCallback(() => {
       if (!isEnabled) {
@@ -11,10 +14,7 @@ export function useBackHandler(onBack: () => void, isEnabled = true): void {
       }
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
-        () => {
-          onBack();
-          return true;
-        },
+        () => onBack() !== false,
       );
       return () => subscription.remove();
     }, [isEnabled, onBack]),
