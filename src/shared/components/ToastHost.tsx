@@ -6,11 +6,15 @@ import {InverseThemeProvider} from '../theme/ThemeProvider';
 import {FLOATING_SHADOW} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
 import {Banner} from './Banner';
+import {FadeInView} from './FadeInView';
 import {HEADER_HEIGHT} from './ScreenHeader';
 import {TOAST_TYPE, type ToastContent} from './showToast';
 
 /** Clears the compose bar, and the tab bar with the floating button above it. */
 const BOTTOM_BAR_CLEARANCE = 152;
+
+/** The library's slide crosses the bottom buttons and takes their presses, so a toast fades in at its position. */
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 const toastConfig = {
   [TOAST_TYPE]: ({isVisible, props, hide}: ToastConfigParams<ToastContent>) =>
@@ -28,6 +32,7 @@ export function ToastHost() {
         <View style={styles.aboveKeyboard}>
           <Toast
             config={toastConfig}
+            animationConfig={NO_ANIMATION}
             topOffset={insets.top + HEADER_HEIGHT}
             bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
           />
@@ -53,12 +58,14 @@ function ToastBanner({
     },
   };
   return (
-    <Banner
-      text={text}
-      tone={tone}
-      action={hidingAction}
-      style={[styles.toast, !action && styles.passive]}
-    />
+    <FadeInView style={[styles.container, !action && styles.passive]}>
+      <Banner
+        text={text}
+        tone={tone}
+        action={hidingAction}
+        style={styles.toast}
+      />
+    </FadeInView>
   );
 }
 
@@ -66,12 +73,11 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
     aboveKeyboard: {flex: 1, pointerEvents: 'box-none'},
+    container: {width: '92%', maxWidth: 480},
     toast: {
-      width: '92%',
-      maxWidth: 480,
       backgroundColor: colors.surface,
       boxShadow: FLOATING_SHADOW,
     },
-    // A toast slides across the bottom buttons and must not take their presses.
+    // Presses reach the controls below a toast that has no action.
     passive: {pointerEvents: 'none'},
   });
