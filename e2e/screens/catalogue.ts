@@ -6,6 +6,7 @@ import {emptyStates} from './journeys/emptyStates';
 import {faults} from './journeys/faults';
 import {inbox} from './journeys/inbox';
 import {onboarding} from './journeys/onboarding';
+import {queries} from './journeys/queries';
 import {settings} from './journeys/settings';
 import {subscription} from './journeys/subscription';
 import {warnings} from './journeys/warnings';
@@ -19,6 +20,7 @@ export const JOURNEYS: Journey[] = [
   subscription,
   settings,
   emptyStates,
+  queries,
   access,
   faults,
 ];

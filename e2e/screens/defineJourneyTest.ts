@@ -54,6 +54,8 @@ export function defineJourneyTest(journey: Journey, hooks: JourneyHooks): void {
         expireToast: () => page.clock.fastForward(MAX_TOAST_DURATION_MS),
         async recordScene(name, landmark) {
           await expect(landmark, `the landmark of ${name}`).toBeVisible();
+          await waitUntilStable(app.root);
+          await landmark.scrollIntoViewIfNeeded();
           const index = sceneCount++;
           for (const colorScheme of COLOR_SCHEMES) {
             await page.emulateMedia({colorScheme});

@@ -11,6 +11,7 @@ const CONTACT_SHEETS = {
   inbox: ['inbox', 'empty-states'],
   conversations: ['conversations', 'compose'],
   warnings: ['warnings'],
+  loading: ['queries'],
   account: ['subscription', 'settings'],
 };
 

@@ -8,7 +8,7 @@ export interface JourneyContext {
   phone: PhonePage;
   panel: PanelPage;
   completeOnboarding: () => Promise<void>;
-  /** Waits until `landmark` is visible, then hands the screen to the running check. */
+  /** Waits for `landmark` and scrolls to it, then hands the screen to the running check. */
   recordScene: (sceneName: string, landmark: Locator) => Promise<void>;
   /** Moves the browser's clock past the timeout of the visible toast. */
   expireToast: () => Promise<void>;

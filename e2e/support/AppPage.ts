@@ -1,4 +1,9 @@
-import type {FrameLocator, Locator, Page} from '@playwright/test';
+import {
+  expect,
+  type FrameLocator,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 type ControlRole = 'link' | 'menuitem' | 'radio' | 'switch' | 'textbox';
 type TabName = 'All' | 'OTP' | 'Suspicious' | 'Review' | 'Safe';
@@ -6,11 +11,13 @@ type TabName = 'All' | 'OTP' | 'Suspicious' | 'Review' | 'Safe';
 /** The app's own screens. */
 export class AppPage {
   readonly root: Locator;
+  readonly spinner: Locator;
   private readonly frame: FrameLocator;
 
   constructor(page: Page) {
     this.frame = page.frameLocator('iframe[title="Textward"]');
     this.root = this.frame.locator('body');
+    this.spinner = this.frame.getByRole('progressbar', {name: 'Loading'});
   }
 
   getButton(name: string | RegExp): Locator {
@@ -33,6 +40,11 @@ export class AppPage {
   /** Returns the inbox row whose preview contains `previewText`. */
   getThreadRow(previewText: string): Locator {
     return this.frame.getByRole('button', {name: previewText});
+  }
+
+  /** Waits until the spinner, which appears after a delay, has faded in. */
+  async waitForSpinner(): Promise<void> {
+    await expect(this.spinner.locator('> *')).toHaveCSS('opacity', '1');
   }
 
   async search(query: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
+import type {CallFault} from '../../dev/preview/runtime/createFaultGate';
 
 /** The controls beside the phone. */
 export class PanelPage {
@@ -28,8 +29,11 @@ export class PanelPage {
     await this.setSwitch('Default SMS app', isHeld);
   }
 
-  async setStoreReads(label: 'Fails' | 'Hangs after 5 pages'): Promise<void> {
-    await this.root.getByLabel('Reading texts').selectOption({label});
+  async setFault(
+    fieldName: 'Reading texts' | 'Reading the database' | 'Writing files',
+    fault: CallFault,
+  ): Promise<void> {
+    await this.root.getByLabel(fieldName).selectOption(fault);
   }
 
   /** Selects an option of the Display section, which relaunches the app. */

@@ -1,25 +1,15 @@
 import Database from 'lucide-react-native/icons/database';
 import {Button} from '../controls/Button';
 import {Section} from '../controls/Section';
-import {Select} from '../controls/Select';
 import {Switch} from '../controls/Switch';
-import {
-  PAGE_COUNT_BEFORE_HANG,
-  type StoreReadFault,
-} from '../runtime/createStoreReads';
 import {STORAGE_FAULTS, type StorageFaultName} from '../runtime/storageFaults';
 import {useSimulator} from '../SimulatorContext';
+import {FaultSelect} from './FaultSelect';
 
 const FAULT_NAMES = Object.keys(STORAGE_FAULTS) as StorageFaultName[];
 
-const READ_FAULT_LABELS: Record<StoreReadFault, string> = {
-  none: 'Works',
-  hang: `Hangs after ${PAGE_COUNT_BEFORE_HANG} pages`,
-  fail: 'Fails',
-};
-
 export function StorageSection() {
-  const {phone, loadInbox, resetPhone, injectStorageFault, storeReads} =
+  const {phone, loadInbox, resetPhone, injectStorageFault, faultGates} =
     useSimulator();
 
   return (
@@ -33,12 +23,12 @@ export function StorageSection() {
         <Button label="Load 100,000" onClick={() => loadInbox('large')} />
         <Button label="Reset phone" variant="danger" onClick={resetPhone} />
       </div>
-      <Select
-        label="Reading texts"
-        options={READ_FAULT_LABELS}
-        defaultValue="none"
-        onChange={storeReads.setFault}
+      <FaultSelect label="Reading texts" gate={faultGates.storeReads} />
+      <FaultSelect
+        label="Reading the database"
+        gate={faultGates.databaseReads}
       />
+      <FaultSelect label="Writing files" gate={faultGates.fileWrites} />
       <Switch
         label="Storage is full"
         isOn={phone.isDiskFull()}

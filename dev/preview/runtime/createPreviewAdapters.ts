@@ -12,7 +12,7 @@ function downloadFile(fileName: string, contents: Blob): void {
 /** The fake phone's adapters, connected to the browser's clipboard, downloads and console. */
 export function createPreviewAdapters(
   {adapters, files}: FakePhone,
-  externalAdapters: Pick<Adapters, 'sms' | 'sql' | 'backend' | 'billing'>,
+  externalAdapters: Pick<Adapters, 'sql' | 'backend' | 'billing'>,
 ): Adapters {
   return {
     ...adapters,

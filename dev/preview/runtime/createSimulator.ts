@@ -2,11 +2,11 @@ import {createServices} from '../../../src/services/createServices';
 import {createHeadlessTasks} from '../../../src/services/headlessTasks';
 import {createFakeBilling} from '../../billing.fake';
 import {createWorkerSqlDriver} from '../database/createWorkerSqlDriver';
+import {applyFaultGates, createFaultGates} from './adapterFaults';
 import {dispatchBackPress} from './backButton';
 import {createPersistentPhone} from './createPersistentPhone';
 import {createPreviewAdapters} from './createPreviewAdapters';
 import {createPreviewBackend} from './createPreviewBackend';
-import {createStoreReads} from './createStoreReads';
 import type {InboxSeed} from './inboxes';
 import {hasSavedPhone} from './savedPhone';
 import {
@@ -33,15 +33,13 @@ export async function createSimulator() {
   const {phone, advanceClock, loadInbox, erasePhone} = createPersistentPhone();
   const backend = createPreviewBackend(phone);
   const billing = createFakeBilling(phone.adapters);
-  const storeReads = createStoreReads(phone.adapters.sms);
-  const services = createServices(
-    createPreviewAdapters(phone, {
-      sms: storeReads.adapter,
-      sql: failWritesWhileDiskFull(sql, phone),
-      backend: backend.adapter,
-      billing: billing.adapter,
-    }),
-  );
+  const faultGates = createFaultGates();
+  const adapters = createPreviewAdapters(phone, {
+    sql: failWritesWhileDiskFull(sql, phone),
+    backend: backend.adapter,
+    billing: billing.adapter,
+  });
+  const services = createServices(applyFaultGates(adapters, faultGates));
   phone.attachTasks(createHeadlessTasks(services));
 
   return {
@@ -49,7 +47,7 @@ export async function createSimulator() {
     services,
     backend,
     billing,
-    storeReads,
+    faultGates,
     advanceClock,
     /** Replaces the phone's messages. After a complete import the database is emptied too, so that the app imports again. */
     loadInbox: (size: InboxSeed['size']) => {

@@ -10,16 +10,22 @@ export const onboarding: Journey = {
     await recordScene('limitations', app.getButton('Got it'));
     await app.getButton('Got it').click();
 
-    await panel.setStoreReads('Fails');
+    await panel.setFault('Reading texts', 'fail');
     await startButton.click();
     await phone.grantAccess();
     await recordScene('import-failed', app.getText('The import stopped'));
 
     await panel.pressButton('Load 100,000');
-    await panel.setStoreReads('Hangs after 5 pages');
+    await panel.setFault('Reading texts', 'hang');
     await app.getButton('Try again').click();
     await recordScene('import', app.getText(/^\d,\d+ of 100,000 messages$/));
     await app.getButton('Open inbox').click();
     await recordScene('inbox-importing', app.getTab('All'));
+
+    // Only this journey has enough messages for an export of several pages.
+    await panel.setFault('Writing files', 'hang');
+    await app.openPrivacy();
+    await app.getButton(/^Export/).click();
+    await recordScene('export-running', app.getText(/^500 of /));
   },
 };

@@ -16,7 +16,6 @@ export const settings: Journey = {
     await recordScene('delete-codes', app.getButton('Turn on'));
     await app.getButton('Cancel').click();
 
-    await app.getButton(/^About/).scrollIntoViewIfNeeded();
     await recordScene('theme', app.getControl('radio', 'System'));
     await app.getButton(/^About/).click();
     await recordScene('about', app.getText('Data credits'));

@@ -23,8 +23,11 @@ export const subscription: Journey = {
     await recordScene('trial', app.getText(/^Trial: \d+ days left$/));
     await app.getButton('Done').click();
 
+    await panel.setOnline(false);
     await panel.receiveText('VELBNK', PAYMENT_CODE_BODY);
     await app.openDetail('317640');
+    await recordScene('cloud-queued', app.getText(/^Cloud check queued/));
+    await panel.setOnline(true);
     await recordScene('cloud-detail', app.getText('Checked in the cloud'));
 
     await panel.backdateTrial(15);
