@@ -3,6 +3,7 @@ import {formatAddress} from '../../domain/address/formatAddress';
 import type {Contact} from '../../domain/thread';
 import {AppText} from '../../shared/components/AppText';
 import {Avatar} from '../../shared/components/Avatar';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import type {Theme} from '../../shared/theme/theme';
 import {radii, spacing} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
@@ -19,15 +20,18 @@ interface RecipientProps {
 /** An avatar with a name and number, for a parent laid out as a row. */
 export function RecipientSummary({address, contact, title}: RecipientProps) {
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   const regionCode = useDeviceState(state => state.regionCode);
   const number = formatAddress(address, regionCode);
   return (
     <View style={styles.summary}>
-      <Avatar
-        name={contact?.name ?? ''}
-        photoUri={contact?.photoUri}
-        size={40}
-      />
+      {!isCompact && (
+        <Avatar
+          name={contact?.name ?? ''}
+          photoUri={contact?.photoUri}
+          size={40}
+        />
+      )}
       <View style={styles.texts}>
         <AppText variant="subtitle" numberOfLines={1}>
           {title ?? contact?.name ?? number}

@@ -9,7 +9,12 @@ import {Dialog} from '../../shared/components/Dialog';
 import {IconTile} from '../../shared/components/IconTile';
 import type {Theme} from '../../shared/theme/theme';
 import {useTheme} from '../../shared/theme/ThemeProvider';
-import {MIN_TOUCH_TARGET, radii, spacing} from '../../shared/theme/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
 
 interface SimPickerProps {
@@ -36,7 +41,10 @@ export function SimPicker({sims, selectedSim, onSelect}: SimPickerProps) {
         onPress={() => setIsOpen(true)}
         style={({pressed}) => [styles.button, pressed && styles.pressed]}>
         <CardSim size={20} color={colors.primary} />
-        <AppText variant="label" tone="primary">
+        <AppText
+          variant="label"
+          tone="primary"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {slotNumber}
         </AppText>
       </Pressable>

@@ -7,6 +7,7 @@ import {hasSingleSender, type Thread} from '../../domain/thread';
 import {IconButton} from '../../shared/components/IconButton';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {getThreadName} from '../../shared/format/senderNames';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import {SenderAvatar} from '../common/SenderAvatar';
 import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
@@ -28,7 +29,8 @@ export function ConversationHeader({thread}: {thread: Thread}) {
   const canCall =
     hasSingleSender(thread) && addressKind === 'phone' && !thread.isBlocked;
   const {width} = useWindowDimensions();
-  const showsAvatar = !canCall || width >= MIN_WIDTH_FOR_AVATAR;
+  const isCompact = useIsCompact();
+  const showsAvatar = !isCompact && (!canCall || width >= MIN_WIDTH_FOR_AVATAR);
 
   function getSenderDescription(): string | undefined {
     if (participants.length > 0) {
@@ -54,6 +56,11 @@ export function ConversationHeader({thread}: {thread: Thread}) {
   return (
     <ScreenHeader
       title={getThreadName(thread, regionCode)}
+      shrinksTitle={
+        displayName === null &&
+        addressKind === 'phone' &&
+        hasSingleSender(thread)
+      }
       subtitle={subtitle}
       onBack={() => navigation.goBack()}
       leading={showsAvatar && <SenderAvatar thread={thread} size={40} />}

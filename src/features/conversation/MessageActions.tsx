@@ -10,7 +10,12 @@ import {AppText} from '../../shared/components/AppText';
 import {showToast} from '../../shared/components/showToast';
 import type {Theme, Tone} from '../../shared/theme/theme';
 import {useTheme} from '../../shared/theme/ThemeProvider';
-import {MIN_TOUCH_TARGET, radii, spacing} from '../../shared/theme/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
 import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
@@ -85,7 +90,12 @@ function ActionTile({
       onPress={() => onPress()}
       style={({pressed}) => [styles.tile, pressed && styles.pressed]}>
       <Icon size={20} color={tones[tone].color} />
-      <AppText variant="detail" weight="bold" align="center" tone={tone}>
+      <AppText
+        variant="detail"
+        weight="bold"
+        align="center"
+        tone={tone}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

@@ -40,7 +40,7 @@ export function MessageFooter({message, onOpenDetail}: MessageFooterProps) {
     : t(`conversation.status.${status}`);
 
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !isIncoming && styles.outgoing]}>
       <Pressable
         role="button"
         aria-label={t('conversation.showDetailsOf', {summary, time})}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
   },
+  outgoing: {justifyContent: 'flex-end'},
   summary: {
     flexShrink: 1,
     flexDirection: 'row',

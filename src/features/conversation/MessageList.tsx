@@ -19,7 +19,9 @@ import {ErrorState} from '../../shared/components/ErrorState';
 import {LoadingState} from '../../shared/components/LoadingState';
 import {RecyclingList} from '../../shared/components/RecyclingList';
 import {formatDayLabel} from '../../shared/format/time';
+import type {Theme} from '../../shared/theme/theme';
 import {spacing} from '../../shared/theme/tokens';
+import {useStyles} from '../../shared/theme/useStyles';
 import {useServices} from '../common/ServicesContext';
 import {useNow} from '../common/useNow';
 import {EmptyConversation} from './EmptyConversation';
@@ -99,6 +101,7 @@ function LoadedMessageList({
   ref,
 }: LoadedMessageListProps) {
   const {clock} = useServices();
+  const styles = useStyles(createStyles);
   const now = useNow(DAY_LABEL_INTERVAL_MS);
   const {openLink, linkDialog} = useLinkOpener();
   const listRef = useRef<FlashListRef<Message>>(null);
@@ -191,7 +194,8 @@ function LoadedMessageList({
   );
 }
 
-const styles = StyleSheet.create({
-  container: {flex: 1},
-  content: {paddingBottom: spacing.sm},
-});
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    container: {flex: 1, borderTopWidth: 1, borderTopColor: colors.border},
+    content: {paddingBottom: spacing.sm},
+  });

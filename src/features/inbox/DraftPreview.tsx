@@ -1,17 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {getSnippet} from '../../domain/text/getSnippet';
 import {AppText} from '../../shared/components/AppText';
 
 export function DraftPreview({draft}: {draft: string}) {
   const {t} = useTranslation();
   return (
-    <AppText
-      variant="bodySmall"
-      tone="neutral"
-      align="left"
-      numberOfLines={1}
-      style={styles.text}>
+    <AppText variant="bodySmall" tone="neutral" align="left" numberOfLines={1}>
       <AppText variant="label" tone="primary">
         {t('inbox.row.draftPrefix')}
       </AppText>{' '}
@@ -19,5 +13,3 @@ export function DraftPreview({draft}: {draft: string}) {
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({text: {flex: 1}});

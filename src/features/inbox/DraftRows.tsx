@@ -1,14 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
 import type {Thread} from '../../domain/thread';
 import {AppText} from '../../shared/components/AppText';
 import {IconButton} from '../../shared/components/IconButton';
+import {RowWithAction} from '../../shared/components/RowWithAction';
 import {getThreadName} from '../../shared/format/senderNames';
-import type {Theme} from '../../shared/theme/theme';
-import {spacing} from '../../shared/theme/tokens';
-import {useStyles} from '../../shared/theme/useStyles';
 import {SenderAvatar} from '../common/SenderAvatar';
 import {useServices} from '../common/ServicesContext';
 import {useAppNavigation} from '../common/useAppNavigation';
@@ -32,7 +29,6 @@ export function DraftRows() {
 function DraftRow({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const {drafts} = useServices();
-  const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const applyChange = useUndoableChange();
   const regionCode = useDeviceState(state => state.regionCode);
@@ -49,57 +45,40 @@ function DraftRow({thread}: {thread: Thread}) {
     drafts.publishDrafts();
   }
 
+  function discardDraft(): void {
+    applyChange({
+      operation: 'discardDraft',
+      value: true,
+      setValue: setDiscarded,
+      toastText: t('inbox.draftDiscarded'),
+    });
+  }
+
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
-      <Pressable
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={`${name}, ${getDraftLabel(thread.draft, t)}`}
-        aria-checked={isSelecting ? isSelected : undefined}
-        onPress={isSelecting ? toggleSelection : openDraft}
-        onLongPress={toggleSelection}
-        style={({pressed}) => [styles.draft, pressed && styles.pressed]}>
-        {isSelected ? <SelectedAvatar /> : <SenderAvatar thread={thread} />}
-        <View style={styles.lines}>
-          <AppText variant="subtitle" align="left" numberOfLines={1}>
-            {name}
-          </AppText>
-          <View style={styles.line}>
-            <DraftPreview draft={thread.draft} />
-          </View>
-        </View>
-      </Pressable>
-      {!isSelecting && (
-        <IconButton
-          icon={Trash}
-          tone="neutral"
-          label={t('inbox.discardDraft', {name})}
-          onPress={() =>
-            applyChange({
-              operation: 'discardDraft',
-              value: true,
-              setValue: setDiscarded,
-              toastText: t('inbox.draftDiscarded'),
-            })
-          }
-        />
-      )}
-    </View>
+    <RowWithAction
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={`${name}, ${getDraftLabel(thread.draft, t)}`}
+      aria-checked={isSelecting ? isSelected : undefined}
+      onPress={isSelecting ? toggleSelection : openDraft}
+      onLongPress={toggleSelection}
+      isSelected={isSelected}
+      avatar={
+        isSelected ? <SelectedAvatar /> : <SenderAvatar thread={thread} />
+      }
+      action={
+        !isSelecting && (
+          <IconButton
+            icon={Trash}
+            tone="neutral"
+            label={t('inbox.discardDraft', {name})}
+            onPress={discardDraft}
+          />
+        )
+      }>
+      <AppText variant="subtitle" align="left" numberOfLines={1}>
+        {name}
+      </AppText>
+      <DraftPreview draft={thread.draft} />
+    </RowWithAction>
   );
 }
-
-const createStyles = ({colors}: Theme) =>
-  StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs},
-    draft: {
-      flex: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingStart: spacing.lg,
-      paddingVertical: spacing.md,
-    },
-    pressed: {backgroundColor: colors.pressed},
-    selected: {backgroundColor: colors.otpContainer},
-    lines: {flex: 1, gap: spacing.xs},
-    line: {flexDirection: 'row'},
-  });

@@ -16,7 +16,6 @@ import {AccessBanner} from '../common/AccessBanner';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {ImportStatus} from './ImportStatus';
 import {InboxMenu} from './InboxMenu';
-import {PermissionNotice} from './PermissionNotice';
 import {SearchResults} from './SearchResults';
 import {SelectionContext, useSelectionState} from './SelectionContext';
 import {SelectionHeader} from './SelectionHeader';
@@ -65,29 +64,21 @@ export function InboxLayout({tab, children}: InboxLayoutProps) {
                 label={t('settings.title')}
                 onPress={() => navigation.navigate('Settings')}
               />
+              <InboxMenu tab={isSearching ? 'all' : tab} />
             </>
           }
         />
       )}
       <View style={styles.controls}>
-        <View style={styles.searchRow}>
-          <View style={styles.search}>
-            <SearchField
-              value={query}
-              onChangeText={setQuery}
-              placeholder={t('inbox.search.placeholder')}
-              maxLength={MAX_QUERY_LENGTH}
-            />
-          </View>
-          {!isSearching && !isSelecting && <InboxMenu tab={tab} />}
-        </View>
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('inbox.search.placeholder')}
+          maxLength={MAX_QUERY_LENGTH}
+        />
+
         <ImportStatus />
-        {!isSearching && (
-          <>
-            <AccessBanner />
-            <PermissionNotice />
-          </>
-        )}
+        {!isSearching && <AccessBanner />}
       </View>
     </>
   );
@@ -118,8 +109,6 @@ const createStyles = ({colors}: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingBottom: spacing.md,
     },
-    searchRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    search: {flex: 1},
     tabs: {flex: 1},
     results: {
       position: 'absolute',

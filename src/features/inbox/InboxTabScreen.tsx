@@ -7,6 +7,7 @@ import {ArchivedLink} from './ArchivedLink';
 import {COMPOSE_BUTTON_CLEARANCE, ComposeButton} from './ComposeButton';
 import {DraftRows} from './DraftRows';
 import {InboxEmptyState} from './InboxEmptyState';
+import {PermissionNotice} from './PermissionNotice';
 import {useSelection} from './SelectionContext';
 import {ThreadList} from './ThreadList';
 
@@ -16,6 +17,7 @@ export function InboxTabScreen({route}: {route: {name: InboxTab}}) {
   const canSend = useDeviceState(canUseSystemStore);
   const header = (
     <>
+      {tab === 'all' && <PermissionNotice />}
       {(tab === 'all' || tab === 'otp') && <LatestCodeCard />}
       {tab === 'all' && <ArchivedLink />}
       {tab === 'all' && <DraftRows />}

@@ -1,8 +1,10 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Contact from 'lucide-react-native/icons/contact';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {canUseSystemStore} from '../../services/device/createDeviceService';
 import {Banner} from '../../shared/components/Banner';
+import {spacing} from '../../shared/theme/tokens';
 import {useServices} from '../common/ServicesContext';
 import {useDeviceState} from '../common/useDeviceState';
 import {useRunAction} from '../common/useRunAction';
@@ -42,6 +44,7 @@ export function PermissionNotice() {
   }
   return (
     <Banner
+      style={styles.banner}
       icon={notice.icon}
       text={t(`inbox.permissionNotice.${notice.permission}`)}
       action={createSettingsAction(notice.settingsScreen)}
@@ -57,3 +60,7 @@ export function PermissionNotice() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
+});

@@ -30,6 +30,7 @@ import {useAppNavigation} from '../common/useAppNavigation';
 import {useDeviceState} from '../common/useDeviceState';
 import {DraftPreview} from './DraftPreview';
 import {getDraftLabel, getMessagePreview} from './getMessagePreview';
+import {RowLines} from './RowLines';
 import {SelectedAvatar} from './SelectedAvatar';
 
 /** At larger sizes the time would cut off the name. */
@@ -114,6 +115,55 @@ export const ThreadRow = memo(function ThreadRow({
     });
   }
 
+  const nameText = (
+    <HighlightedText
+      text={name}
+      ranges={searchTerms ? findMatchRanges(name, searchTerms) : []}
+      variant="subtitle"
+      weight={isUnread ? 'bold' : undefined}
+      align="left"
+      numberOfLines={1}
+    />
+  );
+  const status = (
+    <>
+      {markers.map(marker => (
+        <marker.Icon
+          key={marker.label}
+          size={14}
+          color={colors.textSecondary}
+        />
+      ))}
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        tone={isUnread ? 'primary' : 'neutral'}
+        weight={isUnread ? 'bold' : undefined}>
+        {time}
+      </AppText>
+      {isUnread && <View style={styles.unreadDot} />}
+    </>
+  );
+  const previewText = showsDraft ? (
+    <DraftPreview draft={thread.draft} />
+  ) : (
+    <HighlightedText
+      text={preview}
+      ranges={searchTerms ? findMatchRanges(preview, searchTerms) : []}
+      variant="bodySmall"
+      tone={isUnread ? undefined : 'neutral'}
+      align="left"
+      numberOfLines={searchTerms ? 2 : 1}
+    />
+  );
+  const badge = hasFailed ? (
+    <AppText variant="caption" weight="bold" tone="suspicious">
+      {t('inbox.row.notSent')}
+    </AppText>
+  ) : (
+    category && <CategoryChip category={category} />
+  );
+
   return (
     <Pressable
       {...accessibilityProps}
@@ -135,55 +185,12 @@ export const ThreadRow = memo(function ThreadRow({
           category={isWarnedCode ? 'suspicious' : category}
         />
       )}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <HighlightedText
-            text={name}
-            ranges={searchTerms ? findMatchRanges(name, searchTerms) : []}
-            variant="subtitle"
-            weight={isUnread ? 'bold' : undefined}
-            align="left"
-            numberOfLines={1}
-            style={styles.text}
-          />
-          {markers.map(marker => (
-            <marker.Icon
-              key={marker.label}
-              size={14}
-              color={colors.textSecondary}
-            />
-          ))}
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
-            tone={isUnread ? 'primary' : 'neutral'}
-            weight={isUnread ? 'bold' : undefined}>
-            {time}
-          </AppText>
-          {isUnread && <View style={styles.unreadDot} />}
-        </View>
-        <View style={styles.line}>
-          {showsDraft ? (
-            <DraftPreview draft={thread.draft} />
-          ) : (
-            <HighlightedText
-              text={preview}
-              ranges={searchTerms ? findMatchRanges(preview, searchTerms) : []}
-              variant="bodySmall"
-              tone={isUnread ? undefined : 'neutral'}
-              align="left"
-              numberOfLines={searchTerms ? 2 : 1}
-              style={styles.text}
-            />
-          )}
-          {category && !hasFailed && <CategoryChip category={category} />}
-          {hasFailed && (
-            <AppText variant="caption" weight="bold" tone="suspicious">
-              {t('inbox.row.notSent')}
-            </AppText>
-          )}
-        </View>
-      </View>
+      <RowLines
+        name={nameText}
+        status={status}
+        preview={previewText}
+        badge={badge}
+      />
     </Pressable>
   );
 }, isEqual);
@@ -200,9 +207,6 @@ const createStyles = ({colors}: Theme) =>
     },
     pressed: {backgroundColor: colors.pressed},
     selected: {backgroundColor: colors.otpContainer},
-    lines: {flex: 1, gap: spacing.xs},
-    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-    text: {flex: 1},
     unreadDot: {
       width: 8,
       height: 8,

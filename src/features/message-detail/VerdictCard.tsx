@@ -12,6 +12,7 @@ import {CATEGORY_ICONS} from '../../shared/components/categoryIcons';
 import {IconText} from '../../shared/components/IconText';
 import {IconTile} from '../../shared/components/IconTile';
 import {ProgressBar} from '../../shared/components/ProgressBar';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import {useTheme} from '../../shared/theme/ThemeProvider';
 import {spacing} from '../../shared/theme/tokens';
 
@@ -33,6 +34,7 @@ interface VerdictCardProps {
 export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
   const {t} = useTranslation();
   const {tones} = useTheme();
+  const isCompact = useIsCompact();
   const {displayedCategory: category} = message;
   const isOverridden = message.userOverride !== null;
   const isTrusted = !isOverridden && category !== message.category;
@@ -40,6 +42,12 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
   // The confidence describes the classifier's category, so an override or trust hides it.
   const hasConfidence = !isOverridden && !isTrusted;
   const confidence = getConfidence(message);
+  const sourceLine = (
+    <IconText
+      icon={SOURCE_ICONS[source]}
+      text={t(`messageDetail.source.${source}`)}
+    />
+  );
 
   return (
     <Card style={[styles.card, {borderColor: tones[category].color}]}>
@@ -47,7 +55,7 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
         <IconTile
           icon={CATEGORY_ICONS[category]}
           tone={category}
-          size={48}
+          size={isCompact ? 32 : 48}
           shape="circle"
         />
         <View style={styles.fill}>
@@ -59,10 +67,7 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
             adjustsFontSizeToFit>
             {t(`verdict.category.${category}`)}
           </AppText>
-          <IconText
-            icon={SOURCE_ICONS[source]}
-            text={t(`messageDetail.source.${source}`)}
-          />
+          {!isCompact && sourceLine}
         </View>
         {hasConfidence && (
           <View accessible style={styles.confidence}>
@@ -80,6 +85,7 @@ export function VerdictCard({message, onUndoOverride}: VerdictCardProps) {
           </View>
         )}
       </View>
+      {isCompact && sourceLine}
       {isOverridden && (
         <View style={[styles.row, styles.override]}>
           <AppText variant="detail" tone="neutral" style={styles.fill}>

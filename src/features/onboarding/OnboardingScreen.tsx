@@ -8,6 +8,7 @@ import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {FeatureRow} from '../../shared/components/FeatureRow';
 import {Screen} from '../../shared/components/Screen';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import {spacing} from '../../shared/theme/tokens';
 import {AccessBanner} from '../common/AccessBanner';
 import {useServices} from '../common/ServicesContext';
@@ -28,6 +29,7 @@ export function OnboardingScreen() {
   const {isRunning, run} = useExclusiveAction();
   const isRoleAvailable = useDeviceState(state => state.isRoleAvailable);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const isCompact = useIsCompact();
 
   // A refusal also ends Onboarding: the Inbox then opens read-only and offers the role again.
   async function completeOnboarding() {
@@ -58,9 +60,11 @@ export function OnboardingScreen() {
 
   return (
     <Screen isScrollable footer={footer}>
-      <View style={styles.illustration}>
-        <OnboardingIllustration />
-      </View>
+      {!isCompact && (
+        <View style={styles.illustration}>
+          <OnboardingIllustration />
+        </View>
+      )}
       <View style={styles.features}>
         <AppText role="heading" variant="display">
           {t('onboarding.title')}
@@ -83,8 +87,12 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  illustration: {paddingTop: spacing.md, paddingBottom: spacing.xl},
-  features: {gap: spacing.lg, paddingHorizontal: spacing.xs},
+  illustration: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+  features: {
+    gap: spacing.lg,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,

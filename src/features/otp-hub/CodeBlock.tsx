@@ -12,6 +12,7 @@ import {IconText} from '../../shared/components/IconText';
 import {ProgressBar} from '../../shared/components/ProgressBar';
 import {spellCode} from '../../shared/format/code';
 import {getCodeGuidance} from '../../shared/format/getCodeGuidance';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import {spacing} from '../../shared/theme/tokens';
 import {isCodeActive, type CodeMessage} from './codeMessage';
 import {useCopyCode} from './useCopyCode';
@@ -26,6 +27,7 @@ interface CodeBlockProps {
 export function CodeBlock({message, now}: CodeBlockProps) {
   const {t} = useTranslation();
   const copyCode = useCopyCode();
+  const isCompact = useIsCompact();
   const {otpCode} = message;
   const {expiresAt, durationMs} = getOtpExpiry(message);
   const isExpired = now !== undefined && !isCodeActive(message, now);
@@ -55,7 +57,7 @@ export function CodeBlock({message, now}: CodeBlockProps) {
               label={t('common.copy')}
               aria-label={copyLabel}
               onPress={() => copyCode(otpCode)}
-              style={styles.copy}
+              style={isCompact ? styles.fullWidthCopy : styles.copy}
             />
           </>
         )}
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   copy: {marginStart: 'auto'},
+  fullWidthCopy: {width: '100%'},
   // Aligns the icon, not its touch target, with the edge of the card.
   expiredCopy: {marginVertical: -spacing.sm, marginEnd: -spacing.md},
   progress: {marginVertical: spacing.xs},

@@ -6,8 +6,13 @@ import {Card} from '../../shared/components/Card';
 import {IconText} from '../../shared/components/IconText';
 import {IconTile} from '../../shared/components/IconTile';
 import {getSenderName} from '../../shared/format/senderNames';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import type {Theme} from '../../shared/theme/theme';
-import {MIN_TOUCH_TARGET, spacing} from '../../shared/theme/tokens';
+import {
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  spacing,
+} from '../../shared/theme/tokens';
 import {useStyles} from '../../shared/theme/useStyles';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {useDeviceState} from '../common/useDeviceState';
@@ -28,6 +33,7 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   const regionCode = useDeviceState(state => state.regionCode);
   const sender = getSenderName(message, regionCode);
   const {id: messageId, threadId, otpPurpose} = message;
@@ -68,10 +74,12 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
             </View>
           ) : (
             <>
-              <IconTile
-                icon={icon}
-                tone={isCodeActive(message, now) ? tone : 'neutral'}
-              />
+              {!isCompact && (
+                <IconTile
+                  icon={icon}
+                  tone={isCodeActive(message, now) ? tone : 'neutral'}
+                />
+              )}
               <View style={styles.titles}>
                 <AppText weight="bold" numberOfLines={1}>
                   {sender}
@@ -82,7 +90,11 @@ export function CodeCard({message, now, variant = 'row'}: CodeCardProps) {
               </View>
             </>
           )}
-          <AppText variant="caption" tone="neutral" style={styles.expiryHint}>
+          <AppText
+            variant="caption"
+            tone="neutral"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.expiryHint}>
             {expiryHint}
           </AppText>
         </Pressable>

@@ -14,7 +14,6 @@ import {useDeviceState} from '../common/useDeviceState';
 import {useRunAction} from '../common/useRunAction';
 import {useSettings} from '../common/useSettings';
 import {useSystemSettingsAction} from '../common/useSystemSettingsAction';
-import {RadioRow} from './RadioRow';
 import {SectionNote} from './SectionNote';
 import {SettingsPage} from './SettingsPage';
 
@@ -48,17 +47,18 @@ export function NotificationSettingsScreen() {
       <View role="radiogroup" aria-label={t('settings.notifications.content')}>
         <RowGroup>
           {OPTIONS.map(({content, icon}) => (
-            <RadioRow
+            <ListRow
               key={content}
               icon={icon}
               title={t(`settings.notifications.${content}.title`)}
               detail={t(`settings.notifications.${content}.detail`)}
-              isSelected={content === selectedContent}
-              onSelect={() =>
-                runAction('setNotificationContent', () =>
-                  notifications.setContent(content),
-                )
-              }
+              radio={{
+                isSelected: content === selectedContent,
+                onSelect: () =>
+                  runAction('setNotificationContent', () =>
+                    notifications.setContent(content),
+                  ),
+              }}
             />
           ))}
         </RowGroup>

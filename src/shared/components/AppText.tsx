@@ -8,7 +8,7 @@ import {
   type TextVariant,
 } from '../theme/tokens';
 
-const LARGE_VARIANTS: readonly TextVariant[] = ['code', 'display'];
+const LARGE_VARIANTS: readonly TextVariant[] = ['code', 'display', 'headline'];
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

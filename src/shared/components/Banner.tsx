@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useIsCompact} from '../hooks/useIsCompact';
 import type {Tone} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
 import {MIN_TOUCH_TARGET, radii, spacing} from '../theme/tokens';
@@ -37,7 +38,9 @@ export function Banner({
 }: BannerProps) {
   const {color, container} = useTheme().tones[tone];
   const {fontScale} = useWindowDimensions();
+  const isCompact = useIsCompact();
   const Icon = icon ?? TONE_ICONS[tone];
+  const hasActionRow = Boolean(isCompact ? action : secondaryAction);
   return (
     <View
       aria-live="polite"
@@ -47,9 +50,10 @@ export function Banner({
           styles.message,
           {flexBasis: MIN_MESSAGE_WIDTH * fontScale},
           !action && styles.textOnly,
-          secondaryAction && styles.fullRow,
+
+          hasActionRow && styles.fullRow,
         ]}>
-        <Icon size={20} color={color} />
+        {!isCompact && <Icon size={20} color={color} />}
         <AppText variant="detail" style={styles.text}>
           {text}
         </AppText>

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsCompact} from '../hooks/useIsCompact';
 import type {Theme, Tone} from '../theme/theme';
 import {radii, spacing} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
@@ -42,15 +43,16 @@ export function Dialog({
 }: DialogProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   return (
     <Overlay
       isVisible={isVisible}
       label={title}
       onClose={onCancel}
-      style={styles.overlay}>
+      style={[styles.overlay, isCompact && styles.compactOverlay]}>
       <Card style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          {icon && (
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          {icon && !isCompact && (
             <IconTile icon={icon} tone={tone} size={48} shape="circle" />
           )}
           <AppText role="heading" variant="title">
@@ -93,6 +95,7 @@ const createStyles = ({colors}: Theme) =>
       padding: spacing.xxl,
       backgroundColor: colors.scrim,
     },
+    compactOverlay: {padding: spacing.sm},
     dialog: {
       flexShrink: 1,
       width: '100%',

@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsCompact} from '../hooks/useIsCompact';
 import type {Theme, Tone} from '../theme/theme';
 import {radii, spacing} from '../theme/tokens';
 import {useStyles} from '../theme/useStyles';
@@ -27,12 +28,21 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
-      <View style={styles.ring}>
-        <IconTile icon={icon} tone={tone} size={96} shape="circle" />
+      contentContainerStyle={[
+        styles.content,
+        isCompact && styles.compactContent,
+      ]}>
+      <View style={isCompact ? styles.compactIcon : styles.ring}>
+        <IconTile
+          icon={icon}
+          tone={tone}
+          size={isCompact ? 48 : 96}
+          shape="circle"
+        />
       </View>
       <AppText role="heading" variant="title" align="center">
         {title}
@@ -64,6 +74,8 @@ const createStyles = ({colors}: Theme) =>
       padding: spacing.xxl,
       paddingBottom: FLOATING_BUTTON_CLEARANCE,
     },
+    compactContent: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+    compactIcon: {marginBottom: spacing.sm},
     ring: {
       padding: spacing.xl,
       marginBottom: spacing.xl,

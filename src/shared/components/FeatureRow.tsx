@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useIsCompact} from '../hooks/useIsCompact';
 import type {Tone} from '../theme/theme';
 import {spacing} from '../theme/tokens';
 import {AppText} from './AppText';
@@ -23,9 +24,10 @@ export function FeatureRow({
   maxDetailLineCount,
   style,
 }: FeatureRowProps) {
+  const isCompact = useIsCompact();
   return (
     <View accessible style={[styles.row, style]}>
-      <IconTile icon={icon} tone={tone} />
+      {!isCompact && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <AppText variant="subtitle">{title}</AppText>
         <AppText

@@ -1,6 +1,10 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {Pressable, StyleSheet, View} from 'react-native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, View, type Role} from 'react-native';
+import {useIsCompact} from '../hooks/useIsCompact';
 import type {Theme, Tone} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
 import {DISABLED_OPACITY, spacing} from '../theme/tokens';
@@ -23,7 +27,50 @@ interface ListRowProps {
   onPress?: () => void;
   /** Makes the whole row a switch. */
   toggle?: {value: boolean; onValueChange: (value: boolean) => void};
+  /** Makes the whole row an option of a radio group. */
+  radio?: {isSelected: boolean; onSelect: () => void};
   disabled?: boolean;
+}
+
+interface RowControl {
+  role: Role;
+  isChecked?: boolean;
+  onPress: () => void;
+  indicator: ReactElement;
+}
+
+/** Returns undefined for a row that only shows information. */
+function getControl(
+  {onPress, toggle, radio}: Pick<ListRowProps, 'onPress' | 'toggle' | 'radio'>,
+  colors: Theme['colors'],
+): RowControl | undefined {
+  if (toggle) {
+    return {
+      role: 'switch',
+      isChecked: toggle.value,
+      onPress: () => toggle.onValueChange(!toggle.value),
+      indicator: <ToggleTrack value={toggle.value} />,
+    };
+  }
+  if (radio) {
+    return {
+      role: 'radio',
+      isChecked: radio.isSelected,
+      onPress: radio.onSelect,
+      indicator: radio.isSelected ? (
+        <CircleCheck size={22} color={colors.primary} />
+      ) : (
+        <Circle size={22} color={colors.outline} />
+      ),
+    };
+  }
+  return (
+    onPress && {
+      role: 'button',
+      onPress,
+      indicator: <ChevronRight size={18} color={colors.textSecondary} />,
+    }
+  );
 }
 
 export function ListRow({
@@ -35,18 +82,18 @@ export function ListRow({
   value,
   onPress,
   toggle,
+  radio,
   disabled = false,
 }: ListRowProps) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   const dangerTone = isDanger ? 'suspicious' : undefined;
-  const handlePress = toggle
-    ? () => toggle.onValueChange(!toggle.value)
-    : onPress;
+  const control = getControl({onPress, toggle, radio}, colors);
 
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={dangerTone ?? tone} />}
+      {icon && !isCompact && <IconTile icon={icon} tone={dangerTone ?? tone} />}
       <View style={styles.texts}>
         <AppText variant="subtitle" tone={dangerTone}>
           {title}
@@ -65,7 +112,7 @@ export function ListRow({
     </>
   );
 
-  if (!handlePress) {
+  if (!control) {
     return (
       <View accessible style={styles.row}>
         {content}
@@ -74,22 +121,18 @@ export function ListRow({
   }
   return (
     <Pressable
-      role={toggle ? 'switch' : 'button'}
+      role={control.role}
       aria-label={[title, value, detail].filter(Boolean).join(', ')}
-      aria-checked={toggle?.value}
+      aria-checked={control.isChecked}
       disabled={disabled}
-      onPress={() => handlePress()}
+      onPress={() => control.onPress()}
       style={({pressed}) => [
         styles.row,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}>
       {content}
-      {toggle ? (
-        <ToggleTrack value={toggle.value} />
-      ) : (
-        <ChevronRight size={18} color={colors.textSecondary} />
-      )}
+      {control.indicator}
     </Pressable>
   );
 }

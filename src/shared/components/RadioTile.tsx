@@ -52,6 +52,7 @@ const createStyles = ({colors}: Theme) =>
       flex: 1,
       alignItems: 'center',
       gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
       paddingVertical: spacing.md,
       borderRadius: radii.md,
       borderWidth: 1,

@@ -10,6 +10,8 @@ export const HEADER_HEIGHT = 64;
 
 interface ScreenHeaderProps {
   title: string;
+  /** Shrinks a title that is too wide instead of truncating it. A root screen always does. */
+  shrinksTitle?: boolean;
   subtitle?: string;
   /** Shows the back button. Without it the header is a root screen's, with a large title. */
   onBack?: () => void;
@@ -19,6 +21,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  shrinksTitle = false,
   subtitle,
   onBack,
   leading,
@@ -41,7 +44,7 @@ export function ScreenHeader({
           variant={onBack ? 'title' : 'display'}
           numberOfLines={1}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          adjustsFontSizeToFit={!onBack}>
+          adjustsFontSizeToFit={shrinksTitle || !onBack}>
           {title}
         </AppText>
         {subtitle ? (
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     paddingVertical: spacing.xs,
   },
-  root: {paddingStart: spacing.lg, paddingEnd: spacing.md},
+  root: {paddingStart: spacing.lg, paddingEnd: spacing.xs},
   nested: {paddingHorizontal: spacing.xs},
   leading: {marginEnd: spacing.md},
   titles: {flex: 1, marginEnd: spacing.sm},
