@@ -10,12 +10,10 @@ import {
 import {
   navigateTo,
   performAction,
+  pressButton,
   renderApp,
 } from '../../../../dev/testing/renderApp';
-import {
-  pressControl,
-  typeText,
-} from '../../conversation/__tests__/openConversation';
+import {typeText} from '../../conversation/__tests__/openConversation';
 
 async function openCompose(options?: TestAppOptions) {
   const app = await renderApp(options);
@@ -26,10 +24,10 @@ async function openCompose(options?: TestAppOptions) {
 async function sendText(recipient: string) {
   await typeText('To', recipient);
   await typeText('Message', 'Hello');
-  await pressControl('Send');
+  await pressButton('Send');
 }
 
-it.each([
+test.each([
   ['(202) 555-0101', ADDRESSES.friend],
   ['55588', '55588'],
 ])('sends to %s', async (recipient, address) => {
@@ -38,24 +36,24 @@ it.each([
   expect(app.phone.sender.getTransmissions()).toMatchObject([{address}]);
 });
 
-it('sends to a suggested contact', async () => {
+test('sends to a suggested contact', async () => {
   const app = await openCompose({contacts: [buildContact('Inés')]});
   await typeText('To', 'ines');
-  await pressControl(/^Inés/);
+  await pressButton(/^Inés/);
   await typeText('Message', 'Hello');
-  await pressControl('Send');
+  await pressButton('Send');
   expect(app.phone.sender.getTransmissions()).toMatchObject([
     {address: ADDRESSES.friend},
   ]);
 });
 
-it('shows the conversation so far with the chosen recipient', async () => {
+test('shows the conversation so far with the chosen recipient', async () => {
   await openCompose({rows: [buildRow()], contacts: [buildContact('Inés')]});
-  await pressControl(/^Inés/);
+  await pressButton(/^Inés/);
   expect(await screen.findByText(BODIES.safe)).toBeOnTheScreen();
 });
 
-it('does not announce an answer in the conversation that it opens', async () => {
+test('does not announce an answer in the conversation that it opens', async () => {
   const app = await openCompose({rows: [buildRow()]});
   await sendText(ADDRESSES.friend);
   await screen.findByRole('heading', {name: '(202) 555-0101'});
@@ -63,7 +61,7 @@ it('does not announce an answer in the conversation that it opens', async () => 
   expect(app.phone.shade.getNotifications()).toEqual([]);
 });
 
-it('is replaced by the conversation after a send', async () => {
+test('is replaced by the conversation after a send', async () => {
   await openCompose();
   await sendText(ADDRESSES.friend);
   expect(
@@ -71,7 +69,7 @@ it('is replaced by the conversation after a send', async () => {
   ).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['', 'Enter a number or choose a contact.'],
   ['12', 'This number is too short.'],
   ['202555010199999', 'This number is too long.'],
@@ -82,13 +80,13 @@ it.each([
   expect(screen.getByRole('alert')).toHaveTextContent(error);
 });
 
-it('keeps the text when the recipient is invalid', async () => {
+test('keeps the text when the recipient is invalid', async () => {
   await openCompose();
   await sendText('12');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
 
-it('names the country of an international number', async () => {
+test('names the country of an international number', async () => {
   await openCompose();
   await typeText('To', '+44 7400 123456');
   expect(
@@ -96,36 +94,36 @@ it('names the country of an international number', async () => {
   ).toBeOnTheScreen();
 });
 
-it('warns about a number in an unassigned range', async () => {
+test('warns about a number in an unassigned range', async () => {
   await openCompose();
   await typeText('To', '202 055 0101');
   expect(screen.getByText(/doesn’t look right/)).toBeOnTheScreen();
 });
 
-it('starts with the text that another app passed', async () => {
+test('starts with the text that another app passed', async () => {
   await renderApp();
   await navigateTo('Compose', {recipient: ADDRESSES.friend, body: 'Shared'});
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Shared');
 });
 
-it('keeps the text when discarding is declined', async () => {
+test('keeps the text when discarding is declined', async () => {
   await openCompose();
   await typeText('Message', 'Hello');
-  await pressControl('Back');
-  await pressControl('Keep writing');
+  await pressButton('Back');
+  await pressButton('Keep writing');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
 
-it('closes when discarding is confirmed', async () => {
+test('closes when discarding is confirmed', async () => {
   await openCompose();
   await typeText('Message', 'Hello');
-  await pressControl('Back');
-  await pressControl('Discard');
+  await pressButton('Back');
+  await pressButton('Discard');
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
-it('offers Settings without the contacts permission', async () => {
+test('offers Settings without the contacts permission', async () => {
   const app = await openCompose({deviceState: {hasContactsPermission: false}});
-  await pressControl('Open settings');
+  await pressButton('Open settings');
   expect(app.phone.device.getSettingsScreen()).toBe('application');
 });

@@ -4,11 +4,11 @@ import {
   mountApp,
   navigateTo,
   performAction,
+  pressButton,
   renderApp,
 } from '../../../../dev/testing/renderApp';
 import {
   openConversation,
-  pressControl,
   typeText,
 } from '../../conversation/__tests__/openConversation';
 
@@ -29,38 +29,38 @@ describe('a reply', () => {
     return app;
   }
 
-  it('shows in the thread row after leaving', async () => {
+  test('shows in the thread row after leaving', async () => {
     await typeReply();
-    await pressControl('Back');
+    await pressButton('Back');
     expect(
       await screen.findByRole('button', {name: DRAFT_ROW}),
     ).toBeOnTheScreen();
   });
 
-  it('is restored after process death', async () => {
+  test('is restored after process death', async () => {
     await relaunchApp(await typeReply());
-    await pressControl(DRAFT_ROW);
+    await pressButton(DRAFT_ROW);
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue(DRAFT);
   });
 
-  it('is no draft once sent', async () => {
+  test('is no draft once sent', async () => {
     const app = await typeReply();
-    await pressControl('Send');
+    await pressButton('Send');
     expect(await app.services.drafts.getDraft(friend)).toBe('');
   });
 
-  it('asks before leaving when it cannot be saved', async () => {
+  test('asks before leaving when it cannot be saved', async () => {
     const app = await openConversation({rows: [buildRow()]});
     app.sql.setBatchesFailing(true);
     await typeText('Message', DRAFT);
-    await pressControl('Back');
+    await pressButton('Back');
     expect(screen.getByText('Discard this message?')).toBeOnTheScreen();
   });
 
-  it('leaves the open conversation when Compose sends it', async () => {
+  test('leaves the open conversation when Compose sends it', async () => {
     await typeReply();
     await navigateTo('Compose', {recipient: friend});
-    await pressControl('Send');
+    await pressButton('Send');
     await screen.findByText('Sending…');
     const inputs = screen.getAllByLabelText('Message', {
       includeHiddenElements: true,
@@ -85,41 +85,41 @@ describe('a new message', () => {
     return app;
   }
 
-  it('is restored after process death', async () => {
+  test('is restored after process death', async () => {
     await relaunchApp(await typeNewMessage());
-    await pressControl(DRAFT_ROW);
+    await pressButton(DRAFT_ROW);
     expect(await screen.findByDisplayValue(DRAFT)).toBeOnTheScreen();
   });
 
-  it('is no draft once sent', async () => {
+  test('is no draft once sent', async () => {
     const app = await typeNewMessage();
-    await pressControl('Send');
+    await pressButton('Send');
     expect(await app.services.drafts.getDraft(friend)).toBe('');
   });
 
-  it('can be discarded from the Inbox', async () => {
+  test('can be discarded from the Inbox', async () => {
     const app = await typeNewMessage();
-    await pressControl('Back');
-    await pressControl(/^Discard draft/);
+    await pressButton('Back');
+    await pressButton(/^Discard draft/);
     expect(await app.services.drafts.getDraft(friend)).toBe('');
   });
 
-  it('follows a draft that the recipient already has', async () => {
+  test('follows a draft that the recipient already has', async () => {
     await forwardToRecipientWithDraft();
     expect(screen.getByLabelText('Message').props.value).toBe(
       `${DRAFT}\nForwarded`,
     );
   });
 
-  it('restores that draft when the recipient changes', async () => {
+  test('restores that draft when the recipient changes', async () => {
     const app = await forwardToRecipientWithDraft();
-    await pressControl('Change recipient');
+    await pressButton('Change recipient');
     expect(await app.services.drafts.getDraft(friend)).toBe(DRAFT);
   });
 
-  it('does not carry that draft to the next recipient', async () => {
+  test('does not carry that draft to the next recipient', async () => {
     await forwardToRecipientWithDraft();
-    await pressControl('Change recipient');
+    await pressButton('Change recipient');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Forwarded');
   });
 });

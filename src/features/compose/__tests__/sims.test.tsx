@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildRow} from '../../../../dev/testing/factories';
+import {pressButton, pressControl} from '../../../../dev/testing/renderApp';
 import {
   openConversation,
-  pressControl,
   typeText,
 } from '../../conversation/__tests__/openConversation';
 
@@ -18,34 +18,34 @@ function openWithSims(simCount: number, subscriptionId: number) {
   });
 }
 
-it('has no picker with one SIM', async () => {
+test('has no picker with one SIM', async () => {
   await openWithSims(1, 1);
   expect(screen.queryByRole('button', {name: /^Sending with/})).toBeNull();
 });
 
-it('has no label with one SIM', async () => {
+test('has no label with one SIM', async () => {
   await openWithSims(1, 1);
   expect(screen.queryByText(/SIM/)).toBeNull();
 });
 
-it('labels a message with its SIM', async () => {
+test('labels a message with its SIM', async () => {
   await openWithSims(2, 7);
   expect(screen.getByText(/· SIM 2$/)).toBeOnTheScreen();
 });
 
-it('starts with the SIM that the thread last used', async () => {
+test('starts with the SIM that the thread last used', async () => {
   await openWithSims(2, 7);
   expect(
     await screen.findByRole('button', {name: /^Sending with SIM 2/}),
   ).toBeOnTheScreen();
 });
 
-it('sends with the chosen SIM', async () => {
+test('sends with the chosen SIM', async () => {
   const app = await openWithSims(2, 1);
-  await pressControl(/^Sending with SIM 1/);
-  await pressControl('SIM 2, Work', 'radio');
+  await pressButton(/^Sending with SIM 1/);
+  await pressControl('radio', 'SIM 2, Work');
   await typeText('Message', 'Hello');
-  await pressControl('Send');
+  await pressButton('Send');
   expect(app.phone.sender.getTransmissions()).toMatchObject([
     {subscriptionId: 7},
   ]);

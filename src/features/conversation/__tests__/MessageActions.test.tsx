@@ -6,7 +6,8 @@ import {
   START_TIME,
 } from '../../../../dev/testing/factories';
 import {listBodies} from '../../../../dev/testing/queries';
-import {openConversation, pressControl} from './openConversation';
+import {pressButton} from '../../../../dev/testing/renderApp';
+import {openConversation} from './openConversation';
 
 async function pressMessageAction(name: string) {
   const app = await openConversation({
@@ -15,30 +16,30 @@ async function pressMessageAction(name: string) {
       buildRow(),
     ],
   });
-  await pressControl(/^Safe, .*Show details$/);
-  await pressControl(name);
+  await pressButton(/^Safe, .*Show details$/);
+  await pressButton(name);
   return app;
 }
 
-it('copies the text', async () => {
+test('copies the text', async () => {
   const app = await pressMessageAction('Copy text');
   expect(app.phone.clipboard.getText()).toBe(BODIES.safe);
 });
 
-it('forwards the text in a new message', async () => {
+test('forwards the text in a new message', async () => {
   await pressMessageAction('Forward');
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
     BODIES.safe,
   );
 });
 
-it('deletes only that message', async () => {
+test('deletes only that message', async () => {
   const app = await pressMessageAction('Delete');
   expect(await listBodies(app)).toEqual(['Lunch?']);
 });
 
-it('restores the message on Undo', async () => {
+test('restores the message on Undo', async () => {
   const app = await pressMessageAction('Delete');
-  await pressControl('Undo');
+  await pressButton('Undo');
   expect(await listBodies(app)).toEqual(['Lunch?', BODIES.safe]);
 });

@@ -21,7 +21,7 @@ function getRowLayouts(messages: Message[]) {
   );
 }
 
-it('joins safe messages ten minutes apart', () => {
+test('joins safe messages ten minutes apart', () => {
   const rows = getRowLayouts([
     buildMessage(),
     buildMessage({timestamp: NOON + 10 * MINUTE_MS}),
@@ -29,7 +29,7 @@ it('joins safe messages ten minutes apart', () => {
   expect(rows).toMatchObject([{joinsNext: true}, {joinsPrevious: true}]);
 });
 
-it.each<[string, Partial<Message>]>([
+test.each<[string, Partial<Message>]>([
   ['is over ten minutes later', {timestamp: NOON + 11 * MINUTE_MS}],
   ['has another sender', {address: '+12025550102'}],
   ['has another category', {displayedCategory: 'review'}],
@@ -39,7 +39,7 @@ it.each<[string, Partial<Message>]>([
   expect(row.joinsPrevious).toBe(false);
 });
 
-it('does not hide a failed message in a group', () => {
+test('does not hide a failed message in a group', () => {
   const [row] = getRowLayouts([
     buildMessage({direction: 'out', status: 'failed'}),
     buildMessage({direction: 'out', status: 'sent'}),
@@ -47,7 +47,7 @@ it('does not hide a failed message in a group', () => {
   expect(row.joinsNext).toBe(false);
 });
 
-it('marks the first message of each day', () => {
+test('marks the first message of each day', () => {
   const timestamps = [NOON, NOON + MINUTE_MS, NOON + 24 * 60 * MINUTE_MS];
   const rows = getRowLayouts(
     timestamps.map(timestamp => buildMessage({timestamp})),

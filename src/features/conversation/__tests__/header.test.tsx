@@ -6,22 +6,18 @@ import {
   buildContact,
   buildRow,
 } from '../../../../dev/testing/factories';
-import {performAction} from '../../../../dev/testing/renderApp';
-import {
-  openConversation,
-  pressControl,
-  pressMenuItem,
-} from './openConversation';
+import {performAction, pressButton} from '../../../../dev/testing/renderApp';
+import {openConversation, pressMenuItem} from './openConversation';
 
 const rows = [buildRow()];
 
-it('opens the dialer', async () => {
+test('opens the dialer', async () => {
   const app = await openConversation({rows});
-  await pressControl('Call');
+  await pressButton('Call');
   expect(app.phone.links.getOpenedUrls()).toEqual([`tel:${ADDRESSES.friend}`]);
 });
 
-it('offers no call to a sender ID', async () => {
+test('offers no call to a sender ID', async () => {
   await openConversation(
     {rows: [buildRow({address: ADDRESSES.bank})]},
     ADDRESSES.bank,
@@ -29,7 +25,7 @@ it('offers no call to a sender ID', async () => {
   expect(screen.queryByRole('button', {name: 'Call'})).toBeNull();
 });
 
-it('opens a saved contact', async () => {
+test('opens a saved contact', async () => {
   const contact = buildContact('Inés');
   const app = await openConversation({rows, contacts: [contact]});
   await pressMenuItem('View contact');
@@ -38,7 +34,7 @@ it('opens a saved contact', async () => {
   ]);
 });
 
-it('adds an unsaved number to the contacts', async () => {
+test('adds an unsaved number to the contacts', async () => {
   const app = await openConversation({rows});
   await pressMenuItem('Add to contacts');
   expect(app.phone.contacts.getOpenedScreens()).toEqual([
@@ -58,11 +54,11 @@ describe('after contacts change', () => {
     return screen.findByRole('heading', {name: 'Inés'});
   }
 
-  it('shows the name', async () => {
+  test('shows the name', async () => {
     expect(await saveContact()).toBeOnTheScreen();
   });
 
-  it('shows the photo', async () => {
+  test('shows the photo', async () => {
     await saveContact();
     const sources = screen
       .UNSAFE_getAllByType(Image)
@@ -78,19 +74,19 @@ describe('Trust sender', () => {
     await screen.findByText(/^Trusted ·/);
   }
 
-  it('shows a review text as safe', async () => {
+  test('shows a review text as safe', async () => {
     await trustSender(BODIES.review);
     expect(
       await screen.findByRole('button', {name: /^Safe, .*Show details$/}),
     ).toBeOnTheScreen();
   });
 
-  it('keeps the warning on a suspicious text', async () => {
+  test('keeps the warning on a suspicious text', async () => {
     await trustSender(BODIES.suspicious);
     expect(screen.getByText('This looks like a scam')).toBeOnTheScreen();
   });
 
-  it('can be undone', async () => {
+  test('can be undone', async () => {
     await trustSender(BODIES.review);
     await pressMenuItem('Stop trusting');
     expect(

@@ -7,6 +7,8 @@ import {ADDRESSES} from '../../../../dev/testing/factories';
 import {
   navigateTo,
   performAction,
+  pressButton,
+  pressControl,
   renderApp,
 } from '../../../../dev/testing/renderApp';
 
@@ -20,11 +22,6 @@ export async function openConversation(
   return app;
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, {name});
-  await performAction(() => fireEvent.press(control));
-}
-
 export function typeText(label: string, text: string): Promise<void> {
   return performAction(() =>
     fireEvent.changeText(screen.getByLabelText(label), text),
@@ -32,6 +29,6 @@ export function typeText(label: string, text: string): Promise<void> {
 }
 
 export async function pressMenuItem(name: string): Promise<void> {
-  await pressControl('More options');
-  await pressControl(name, 'menuitem');
+  await pressButton('More options');
+  await pressControl('menuitem', name);
 }

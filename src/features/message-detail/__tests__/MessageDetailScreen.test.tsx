@@ -1,8 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {BODIES, buildRow} from '../../../../dev/testing/factories';
 import {listMessages} from '../../../../dev/testing/queries';
-import {navigateTo, renderApp} from '../../../../dev/testing/renderApp';
-import {pressControl} from '../../conversation/__tests__/openConversation';
+import {
+  navigateTo,
+  pressButton,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
 
 async function openDetail(fields: Parameters<typeof buildRow>[0]) {
   const app = await renderApp({rows: [buildRow(fields)]});
@@ -11,36 +14,36 @@ async function openDetail(fields: Parameters<typeof buildRow>[0]) {
   return app;
 }
 
-it('shows the confidence', async () => {
+test('shows the confidence', async () => {
   await openDetail({body: BODIES.suspicious});
   expect(
     await screen.findByRole('progressbar', {name: 'Confidence'}),
   ).toHaveAccessibilityValue({now: 70});
 });
 
-it('names the sender and the time of receipt', async () => {
+test('names the sender and the time of receipt', async () => {
   await openDetail({date: new Date(2026, 2, 3, 9, 5).getTime()});
   expect(
     await screen.findByText(/^From \(202\) 555-0101 · 3 Mar 2026, 9:05/),
   ).toBeOnTheScreen();
 });
 
-it('quotes the evidence of a reason', async () => {
+test('quotes the evidence of a reason', async () => {
   await openDetail({body: BODIES.suspicious});
   expect(await screen.findByText('“pay now”')).toBeOnTheScreen();
 });
 
-it('lists risky links', async () => {
+test('lists risky links', async () => {
   await openDetail({body: BODIES.suspicious});
   expect(await screen.findByText('bit.ly/restore-4u')).toBeOnTheScreen();
 });
 
-it('names the host that a risky link disguises', async () => {
+test('names the host that a risky link disguises', async () => {
   await openDetail({body: 'Sign in: http://bank.example@203.0.113.9/login'});
   expect(await screen.findByText('Goes to 203.0.113.9')).toBeOnTheScreen();
 });
 
-it.each(['suspicious', 'review'] as const)(
+test.each(['suspicious', 'review'] as const)(
   'shows the disclaimer for %s',
   async category => {
     await openDetail({body: BODIES[category]});
@@ -48,44 +51,44 @@ it.each(['suspicious', 'review'] as const)(
   },
 );
 
-it('says what safe means', async () => {
+test('says what safe means', async () => {
   await openDetail({body: BODIES.safe});
   expect(await screen.findByText('No warning signs found')).toBeOnTheScreen();
 });
 
-it('gives sharing guidance with a code', async () => {
+test('gives sharing guidance with a code', async () => {
   await openDetail({body: BODIES.otp});
   expect(
     await screen.findByText('Never share it by call or text.'),
   ).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Mark safe', BODIES.suspicious, 'Safe'],
   ['Mark suspicious', BODIES.safe, 'Suspicious'],
 ])('replaces the verdict on %s', async (action, body, verdict) => {
   await openDetail({body});
-  await pressControl(action);
+  await pressButton(action);
   expect(await screen.findByRole('heading', {name: verdict})).toBeOnTheScreen();
 });
 
-it('undoes an override', async () => {
+test('undoes an override', async () => {
   const app = await openDetail({body: BODIES.suspicious});
-  await pressControl('Mark safe');
-  await pressControl('Undo your mark');
+  await pressButton('Mark safe');
+  await pressButton('Undo your mark');
   expect(await listMessages(app)).toMatchObject([
     {displayedCategory: 'suspicious'},
   ]);
 });
 
-it('shows the status of an outgoing message', async () => {
+test('shows the status of an outgoing message', async () => {
   await openDetail({box: 'sent', isDelivered: true});
   expect(
     await screen.findByRole('heading', {name: 'Delivered'}),
   ).toBeOnTheScreen();
 });
 
-it('says so when the message is gone', async () => {
+test('says so when the message is gone', async () => {
   await renderApp();
   await navigateTo('MessageDetail', {messageId: '404'});
   expect(
@@ -93,8 +96,8 @@ it('says so when the message is gone', async () => {
   ).toBeOnTheScreen();
 });
 
-it('retries a message that was not sent', async () => {
+test('retries a message that was not sent', async () => {
   const app = await openDetail({box: 'failed'});
-  await pressControl('Retry sending');
+  await pressButton('Retry sending');
   expect(app.phone.sender.getTransmissions()).toHaveLength(1);
 });

@@ -10,10 +10,10 @@ import {
 import {
   navigateTo,
   performAction,
+  pressButton,
   renderApp,
 } from '../../../../dev/testing/renderApp';
 import {CLIPBOARD_CLEAR_DELAY_MS} from '../../../services/clipboard/createClipboardService';
-import {pressControl} from '../../conversation/__tests__/openConversation';
 
 const COPY_LABEL = 'Copy code 4 8 2 9 1 3';
 
@@ -27,14 +27,14 @@ async function openHub(ageMs?: number, body?: string) {
 }
 
 describe('OtpHubScreen', () => {
-  it('lists a new code as active', async () => {
+  test('lists a new code as active', async () => {
     await openHub();
     expect(
       await screen.findByRole('heading', {name: 'Active'}),
     ).toBeOnTheScreen();
   });
 
-  it('moves a code to Expired when its time is up', async () => {
+  test('moves a code to Expired when its time is up', async () => {
     const app = await openHub(9 * MINUTE_MS);
     await performAction(() => app.advanceTime(MINUTE_MS));
     expect(
@@ -42,42 +42,42 @@ describe('OtpHubScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('drops a code when it becomes a day old', async () => {
+  test('drops a code when it becomes a day old', async () => {
     const app = await openHub(24 * HOUR_MS - MINUTE_MS);
     await screen.findByRole('button', {name: COPY_LABEL});
     await performAction(() => app.advanceTime(2 * MINUTE_MS));
     expect(await screen.findByText('No recent codes')).toBeOnTheScreen();
   });
 
-  it('keeps the warning of an expired code', async () => {
+  test('keeps the warning of an expired code', async () => {
     await openHub(HOUR_MS, `${BODIES.otp}. Confirm at bit.ly/c0nfirm`);
     expect(
       await screen.findByText(/came with warning signs/),
     ).toBeOnTheScreen();
   });
 
-  it('opens the conversation of a row', async () => {
+  test('opens the conversation of a row', async () => {
     await openHub();
-    await pressControl(/About 9 min left$/);
+    await pressButton(/About 9 min left$/);
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 });
 
 describe('copying', () => {
-  it('clears the clipboard when the offer is accepted', async () => {
+  test('clears the clipboard when the offer is accepted', async () => {
     const app = await openHub();
-    await pressControl(COPY_LABEL);
-    await pressControl('Clear in 60 s');
+    await pressButton(COPY_LABEL);
+    await pressButton('Clear in 60 s');
     await performAction(() => app.advanceTime(CLIPBOARD_CLEAR_DELAY_MS));
     expect(app.phone.clipboard.getText()).toBe('');
   });
 
-  it('says when the clear is automatic', async () => {
+  test('says when the clear is automatic', async () => {
     const app = await openHub();
     await performAction(() =>
       app.services.settings.update({clipboardAutoClear: true}),
     );
-    await pressControl(COPY_LABEL);
+    await pressButton(COPY_LABEL);
     expect(
       await screen.findByText('Code copied. It clears in 60 seconds.'),
     ).toBeOnTheScreen();
@@ -85,13 +85,13 @@ describe('copying', () => {
 });
 
 describe('LatestCodeCard', () => {
-  it('copies the code from the Inbox', async () => {
+  test('copies the code from the Inbox', async () => {
     const app = await renderWithCode();
-    await pressControl(COPY_LABEL);
+    await pressButton(COPY_LABEL);
     expect(app.phone.clipboard.getText()).toBe(OTP_CODE);
   });
 
-  it('disappears when the code expires', async () => {
+  test('disappears when the code expires', async () => {
     const app = await renderWithCode(9 * MINUTE_MS);
     await screen.findByRole('button', {name: COPY_LABEL});
     await performAction(() => app.advanceTime(MINUTE_MS));

@@ -2,7 +2,7 @@ import {formatExpiryHint} from '../formatExpiryHint';
 
 const timestamp = new Date(2026, 2, 12, 12).getTime();
 
-it.each([
+test.each([
   [300, 60, '4 min left'],
   [300, 250, 'Under 1 min left'],
   [300, -40, '5 min left'],

@@ -11,27 +11,27 @@ function getGuidance(fields: Partial<Message>) {
   } as Message);
 }
 
-it('gives general advice without a cloud verdict', () => {
+test('gives general advice without a cloud verdict', () => {
   expect(getGuidance({})).toEqual({
     text: 'Never share it by call or text.',
     isAlert: false,
   });
 });
 
-it('names the purpose in a do-not-share alert', () => {
+test('names the purpose in a do-not-share alert', () => {
   expect(getGuidance({otpPurpose: 'payment', doNotShare: true})).toEqual({
     text: 'Payment code. Do not share it.',
     isAlert: true,
   });
 });
 
-it('allows a delivery code to go to the courier', () => {
+test('allows a delivery code to go to the courier', () => {
   expect(getGuidance({otpPurpose: 'delivery', doNotShare: true}).text).toBe(
     'Give it only to the courier at your door.',
   );
 });
 
-it('puts a warning before the courier wording', () => {
+test('puts a warning before the courier wording', () => {
   expect(getGuidance({otpPurpose: 'delivery', riskScore: 30}).text).toMatch(
     /warning signs/,
   );
