@@ -24,6 +24,8 @@ async function getCenter(locator: Locator): Promise<{x: number; y: number}> {
 }
 
 test.use({
+  // Pausing moves the clock forward, past the timeout of any request in flight.
+  expectedError: /failed with code timeout/,
   context: async ({context}, provide) => {
     await context.clock.install();
     await provide(context);

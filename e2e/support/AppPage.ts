@@ -47,6 +47,12 @@ export class AppPage {
     await expect(this.spinner.locator('> *')).toHaveCSS('opacity', '1');
   }
 
+  /** Waits in real time, which unlike a jump of the clock times out no request. */
+  async waitForToastToExpire(text: string): Promise<void> {
+    await this.getText(text).waitFor();
+    await this.getText(text).waitFor({state: 'hidden'});
+  }
+
   async search(query: string): Promise<void> {
     await this.frame.getByRole('searchbox').fill(query);
   }

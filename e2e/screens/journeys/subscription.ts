@@ -7,7 +7,7 @@ export const subscription: Journey = {
   name: 'subscription',
   expectedError: /^verifyPurchase/,
   usesBackendClock: true,
-  async run({app, phone, panel, recordScene, expireToast}) {
+  async run({app, phone, panel, recordScene}) {
     await app.getButton('Make Textward my SMS app').click();
     await phone.grantAccess();
     await recordScene('trial-offer', app.getButton('See the free trial'));
@@ -18,8 +18,7 @@ export const subscription: Journey = {
     await panel.setOnline(true);
 
     await app.getButton('Start 14-day trial').click();
-    await app.getText('Your 14-day trial has started').waitFor();
-    await expireToast();
+    await app.waitForToastToExpire('Your 14-day trial has started');
     await recordScene('trial', app.getText(/^Trial: \d+ days left$/));
     await app.getButton('Done').click();
 
@@ -40,8 +39,7 @@ export const subscription: Journey = {
 
     await panel.setBackend('Works');
     await panel.pressButton('+10 min');
-    await app.getText('Purchase confirmed').waitFor();
-    await expireToast();
+    await app.waitForToastToExpire('Purchase confirmed');
     await recordScene('pro', app.getText('Pro is active'));
   },
 };
