@@ -117,6 +117,13 @@ function buildStateUpdate(valuesClause: string): string {
     FROM (${valuesClause}) WHERE id = column1`;
 }
 
+function buildCodeSenderUpdate(threadIds: string[]): SqlStatement {
+  return createStatement(
+    `UPDATE threads SET has_sent_code = 1 WHERE id ${IN_LIST} AND NOT has_sent_code`,
+    [toJsonList(threadIds)],
+  );
+}
+
 function toStateValues(state: StoreState): SqlValue[] {
   return [
     state.systemId,
@@ -183,10 +190,7 @@ function buildInsertionStatements(newMessages: NewMessage[]): SqlStatement[] {
       buildMessageInsert,
       newMessages.map(toMessageValues),
     ),
-    createStatement(
-      `UPDATE threads SET has_sent_code = 1 WHERE id ${IN_LIST} AND NOT has_sent_code`,
-      [toJsonList(codeThreadIds)],
-    ),
+    ...(codeThreadIds.length > 0 ? [buildCodeSenderUpdate(codeThreadIds)] : []),
     ...(hasOutgoing ? [CLEAR_SENT_DRAFTS] : []),
     ...buildInsertionSummaryStatements(
       newestByThreadId.keys(),
