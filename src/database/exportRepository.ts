@@ -1,6 +1,7 @@
 import type {Message} from '../domain/message';
 import type {Database} from './createDatabase';
-import {MESSAGE_COLUMNS, toMessage, type MessageRow} from './messageRows';
+import {buildFields, queryJsonRows} from './jsonRows';
+import {MESSAGE_FIELDS, toMessage, type MessageRow} from './messageRows';
 import {getCursor} from './paging';
 
 export const EXPORT_PAGE_SIZE = 500;
@@ -25,8 +26,20 @@ interface ThreadRecordRow {
   is_trusted: number;
   is_muted: number;
   is_pinned: number;
-  draft_json: string;
+  draft: string;
 }
+
+const THREAD_RECORD_COLUMNS: (keyof ThreadRecordRow)[] = [
+  'id',
+  'address',
+  'participants',
+  'is_archived',
+  'is_blocked',
+  'is_trusted',
+  'is_muted',
+  'is_pinned',
+  'draft',
+];
 
 /** Lists the page after `previous`, oldest first, without messages that await deletion. */
 export async function listMessagesAfter(
@@ -36,8 +49,9 @@ export async function listMessagesAfter(
   const {timestamp, id} = previous
     ? getCursor(previous)
     : {timestamp: Number.MIN_SAFE_INTEGER, id: 0};
-  const rows = await database.query<MessageRow>(
-    `SELECT ${MESSAGE_COLUMNS} FROM messages m
+  const rows = await queryJsonRows<MessageRow>(
+    database,
+    `SELECT json_object(${MESSAGE_FIELDS}) AS json FROM messages m
      WHERE (m.timestamp, m.id) > (?, ?) AND m.delete_after IS NULL
      ORDER BY m.timestamp, m.id LIMIT ?`,
     [timestamp, id, EXPORT_PAGE_SIZE],
@@ -50,9 +64,9 @@ export async function listThreadsAfter(
   database: Database,
   previous: ThreadRecord | undefined,
 ): Promise<ThreadRecord[]> {
-  const rows = await database.query<ThreadRecordRow>(
-    `SELECT t.id, t.address, t.participants, t.is_archived, t.is_blocked, t.is_trusted,
-       t.is_muted, t.is_pinned, json_quote(t.draft) AS draft_json, c.name AS contact_name
+  const rows = await queryJsonRows<ThreadRecordRow>(
+    database,
+    `SELECT json_object(${buildFields('t', THREAD_RECORD_COLUMNS)}, 'contact_name', c.name) AS json
      FROM threads t LEFT JOIN contacts c ON c.normalized_address = t.id
      WHERE t.id ${previous ? '>' : '>='} ? ORDER BY t.id LIMIT ?`,
     [previous?.id ?? '', EXPORT_PAGE_SIZE],
@@ -63,7 +77,7 @@ export async function listThreadsAfter(
     participants: JSON.parse(row.participants ?? '[]') as string[],
     contactName: row.contact_name,
     isArchived: row.is_archived === 1,
-    draft: JSON.parse(row.draft_json) as string,
+    draft: row.draft,
     rules: {
       isBlocked: row.is_blocked === 1,
       isTrusted: row.is_trusted === 1,

@@ -2,7 +2,8 @@ import type {Message} from '../domain/message';
 import type {ThreadSummary} from '../domain/thread';
 import type {SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
-import {MESSAGE_COLUMNS, toMessage, type MessageRow} from './messageRows';
+import {queryJsonRows} from './jsonRows';
+import {MESSAGE_FIELDS, toMessage, type MessageRow} from './messageRows';
 import {
   createPage,
   getCursor,
@@ -13,7 +14,7 @@ import {
 } from './paging';
 import {
   CONTACT_JOIN,
-  THREAD_COLUMNS,
+  THREAD_SUMMARY_FIELDS,
   toThreadSummary,
   type ThreadSummaryRow,
 } from './threadRows';
@@ -24,8 +25,10 @@ async function selectMessages(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<Message[]> {
-  const rows = await database.query<MessageRow>(
-    `SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.delete_after IS NULL AND ${clauses}`,
+  const rows = await queryJsonRows<MessageRow>(
+    database,
+    `SELECT json_object(${MESSAGE_FIELDS}) AS json FROM messages m
+     WHERE m.delete_after IS NULL AND ${clauses}`,
     parameters,
   );
   return rows.map(toMessage);
@@ -38,8 +41,9 @@ export async function selectMessagePage(
   cursor: Cursor | null,
 ): Promise<Page<ThreadSummary>> {
   const {timestamp, id} = cursor ?? NEWEST_CURSOR;
-  const rows = await database.query<ThreadSummaryRow>(
-    `SELECT ${THREAD_COLUMNS}, ${MESSAGE_COLUMNS}
+  const rows = await queryJsonRows<ThreadSummaryRow>(
+    database,
+    `SELECT json_object(${THREAD_SUMMARY_FIELDS}) AS json
      FROM messages m INDEXED BY ${filter.index}
      CROSS JOIN threads t ON t.id = m.thread_id
      ${CONTACT_JOIN}

@@ -5,6 +5,7 @@ import type {
   MessageStatus,
 } from '../domain/message';
 import type {Category, OtpPurpose, Verdict} from '../domain/verdict';
+import {buildFields} from './jsonRows';
 
 type RiskDetails = Pick<Verdict, 'reasons' | 'reasonEvidence' | 'riskyLinks'>;
 
@@ -34,23 +35,40 @@ export interface MessageRow {
   do_not_share: number;
   cloud_state: CloudState;
   risk_details: string | null;
-  body_json: string;
+  body: string;
 }
 
-/** The body of `messages m` as JSON, because nitro-sqlite truncates a plain text result at its first NUL. */
-export const BODY_COLUMN = 'json_quote(m.body) AS body_json';
+const MESSAGE_COLUMNS: (keyof MessageRow)[] = [
+  'id',
+  'thread_id',
+  'is_mms',
+  'system_id',
+  'timestamp',
+  'direction',
+  'address',
+  'status',
+  'is_delivered',
+  'is_read',
+  'is_download_pending',
+  'attachment_count',
+  'subscription_id',
+  'category',
+  'category_source',
+  'user_override',
+  'displayed_category',
+  'risk_score',
+  'otp_code',
+  'otp_expiry_seconds',
+  'otp_purpose',
+  'do_not_share',
+  'cloud_state',
+  'risk_details',
+  'body',
+];
 
-export function parseBody(row: {body_json: string}): string {
-  return JSON.parse(row.body_json) as string;
-}
-
-/** The columns of `MessageRow`, for a query that aliases `messages` as `m`. */
-export const MESSAGE_COLUMNS = `m.id, m.thread_id, m.is_mms, m.system_id, m.timestamp,
-  m.direction, m.address, m.status, m.is_delivered, m.is_read, m.is_download_pending,
-  m.attachment_count, m.subscription_id, m.category, m.category_source, m.user_override,
-  m.displayed_category, m.risk_score, m.otp_code, m.otp_expiry_seconds, m.otp_purpose,
-  m.do_not_share, m.cloud_state, m.risk_details, ${BODY_COLUMN},
-  (SELECT name FROM contacts WHERE normalized_address = m.normalized_address) AS sender_name`;
+/** The `json_object` arguments of `MessageRow`, for a query that aliases `messages` as `m`. */
+export const MESSAGE_FIELDS = `${buildFields('m', MESSAGE_COLUMNS)},
+  'sender_name', (SELECT name FROM contacts WHERE normalized_address = m.normalized_address)`;
 
 /** Returns the value of the `risk_details` column, which is null for most messages. */
 export function serializeRiskDetails({
@@ -77,7 +95,7 @@ export function toMessage(row: MessageRow): Message {
     systemId: row.system_id,
     address: row.address,
     senderName: row.sender_name,
-    body: parseBody(row),
+    body: row.body,
     timestamp: row.timestamp,
     direction: row.direction,
     status: row.status,

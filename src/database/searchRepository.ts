@@ -1,12 +1,12 @@
 import type {Contact, ThreadSummary} from '../domain/thread';
 import {CONTACT_COLUMNS} from './contactRepository';
 import type {Database} from './createDatabase';
+import {queryJsonRows} from './jsonRows';
 import {selectMessagePage} from './messageRepository';
-import {MESSAGE_COLUMNS} from './messageRows';
 import type {Cursor, Page} from './paging';
 import {
   CONTACT_JOIN,
-  THREAD_COLUMNS,
+  THREAD_SUMMARY_FIELDS,
   toThreadSummary,
   type ThreadSummaryRow,
 } from './threadRows';
@@ -74,7 +74,8 @@ export async function searchThreads(
   const {terms} = query;
   const addressFilter = buildSenderFilter('search_text', 'threads.id', query);
   // The first EXISTS is evaluated once. When no contact matches, it saves a lookup per thread.
-  const rows = await database.query<ThreadSummaryRow>(
+  const rows = await queryJsonRows<ThreadSummaryRow>(
+    database,
     `WITH named AS MATERIALIZED (
        SELECT normalized_address FROM contacts WHERE ${buildTermsCondition('search_text', terms)}
      ), matched AS (
@@ -86,7 +87,7 @@ export async function searchThreads(
            SELECT 1 FROM json_each(participants) WHERE value IN named))))
        ORDER BY newest_timestamp DESC LIMIT ${MAX_SENDER_MATCHES}
      )
-     SELECT ${THREAD_COLUMNS}, ${MESSAGE_COLUMNS}
+     SELECT json_object(${THREAD_SUMMARY_FIELDS}) AS json
      FROM matched
      CROSS JOIN threads t ON t.id = matched.thread_id
      CROSS JOIN messages m ON m.id = matched.message_id

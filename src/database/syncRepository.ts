@@ -4,7 +4,8 @@ import type {Verdict} from '../domain/verdict';
 import type {SqlStatement, SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
 import {CLEAR_SENT_DRAFTS} from './draftRepository';
-import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
+import {queryJsonRows} from './jsonRows';
+import {serializeRiskDetails} from './messageRows';
 import {
   createBulkStatements,
   createStatement,
@@ -68,10 +69,12 @@ export function listLocalHeaders(
   minTimestamp: number,
   beforeTimestamp: number,
 ): Promise<LocalHeader[]> {
-  return database.query<LocalHeader>(
-    `SELECT id, thread_id AS threadId, system_id AS systemId, timestamp, address, direction,
-       status, is_delivered AS isDelivered, is_read AS isRead,
-       is_read_pending AS isReadPending, is_download_pending AS isDownloadPending
+  return queryJsonRows<LocalHeader>(
+    database,
+    `SELECT json_object('id', id, 'threadId', thread_id, 'systemId', system_id,
+       'timestamp', timestamp, 'address', address, 'direction', direction, 'status', status,
+       'isDelivered', is_delivered, 'isRead', is_read, 'isReadPending', is_read_pending,
+       'isDownloadPending', is_download_pending) AS json
      FROM messages WHERE timestamp >= ? AND timestamp < ? AND is_mms = ?`,
     [minTimestamp, beforeTimestamp, Number(isMms)],
   );
@@ -84,11 +87,12 @@ export async function readBodies(
   if (messageIds.length === 0) {
     return new Map();
   }
-  const rows = await database.query<{id: number; body_json: string}>(
-    `SELECT id, ${BODY_COLUMN} FROM messages m WHERE id ${IN_LIST}`,
+  const rows = await queryJsonRows<{id: number; body: string}>(
+    database,
+    `SELECT json_object('id', id, 'body', body) AS json FROM messages WHERE id ${IN_LIST}`,
     [toJsonList(messageIds)],
   );
-  return new Map(rows.map(row => [row.id, parseBody(row)]));
+  return new Map(rows.map(row => [row.id, row.body]));
 }
 
 // Only a message at least as new as the thread's newest unarchives it, so imported history does not.

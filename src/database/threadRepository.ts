@@ -6,7 +6,7 @@ import type {
 } from '../domain/thread';
 import type {SqlValue} from '../native/adapters';
 import type {Database} from './createDatabase';
-import {MESSAGE_COLUMNS} from './messageRows';
+import {queryJsonRows} from './jsonRows';
 import {
   createPage,
   getCursor,
@@ -18,7 +18,8 @@ import {
 import {createStatement, IN_LIST, toJsonList} from './statements';
 import {
   CONTACT_JOIN,
-  THREAD_COLUMNS,
+  THREAD_FIELDS,
+  THREAD_SUMMARY_FIELDS,
   toThread,
   toThreadSummary,
   type ThreadRow,
@@ -51,8 +52,9 @@ export async function listThreads(
     ...NEWEST_CURSOR,
     isPinned: true,
   };
-  const rows = await database.query<ThreadSummaryRow>(
-    `SELECT ${THREAD_COLUMNS}, ${MESSAGE_COLUMNS}
+  const rows = await queryJsonRows<ThreadSummaryRow>(
+    database,
+    `SELECT json_object(${THREAD_SUMMARY_FIELDS}) AS json
      FROM thread_summaries s
      CROSS JOIN threads t ON t.id = s.thread_id
      CROSS JOIN messages m ON m.id = s.message_id
@@ -89,8 +91,10 @@ export async function selectThreads(
   clauses: string,
   parameters: SqlValue[] = [],
 ): Promise<Thread[]> {
-  const rows = await database.query<ThreadRow>(
-    `SELECT t.id AS thread_id, ${THREAD_COLUMNS} FROM threads t ${CONTACT_JOIN} WHERE ${clauses}`,
+  const rows = await queryJsonRows<ThreadRow>(
+    database,
+    `SELECT json_object('thread_id', t.id, ${THREAD_FIELDS}) AS json
+     FROM threads t ${CONTACT_JOIN} WHERE ${clauses}`,
     parameters,
   );
   return rows.map(toThread);

@@ -1,6 +1,7 @@
 import type {Thread, ThreadSummary} from '../domain/thread';
 import type {Category} from '../domain/verdict';
-import {toMessage, type MessageRow} from './messageRows';
+import {buildFields} from './jsonRows';
+import {MESSAGE_FIELDS, toMessage, type MessageRow} from './messageRows';
 
 export interface ThreadRow {
   thread_id: string;
@@ -26,20 +27,33 @@ export type ThreadSummaryRow = ThreadRow & MessageRow;
 export const CONTACT_JOIN =
   'LEFT JOIN contacts c ON c.normalized_address = t.id';
 
-/** The columns of `ThreadRow` except `thread_id`, for `threads t` with `CONTACT_JOIN`. */
-export const THREAD_COLUMNS = `t.address AS thread_address, t.participants, t.is_archived,
-  t.is_pinned, t.is_muted, t.is_blocked, t.is_trusted, t.draft, c.contact_id, c.photo_uri,
-  iif(t.participants IS NULL, c.name, (
+const THREAD_COLUMNS: (keyof ThreadRow)[] = [
+  'participants',
+  'is_archived',
+  'is_pinned',
+  'is_muted',
+  'is_blocked',
+  'is_trusted',
+  'draft',
+];
+
+/** The `json_object` arguments of `ThreadRow` except `thread_id`, for `threads t` with `CONTACT_JOIN`. */
+export const THREAD_FIELDS = `${buildFields('t', THREAD_COLUMNS)},
+  'thread_address', t.address, 'contact_id', c.contact_id, 'photo_uri', c.photo_uri,
+  'display_name', iif(t.participants IS NULL, c.name, (
     SELECT group_concat(coalesce(member.name, participant.value), ', ')
     FROM json_each(t.participants) participant
     LEFT JOIN contacts member ON member.normalized_address = participant.value
-  )) AS display_name,
-  (SELECT message_id FROM thread_summaries WHERE thread_id = t.id AND tab = 'all') AS last_message_id,
-  (SELECT displayed_category FROM messages INDEXED BY messages_by_thread
+  )),
+  'last_message_id', (SELECT message_id FROM thread_summaries WHERE thread_id = t.id AND tab = 'all'),
+  'last_incoming_category', (SELECT displayed_category FROM messages INDEXED BY messages_by_thread
     WHERE thread_id = t.id AND direction = 'in' AND delete_after IS NULL
-    ORDER BY timestamp DESC, id DESC LIMIT 1) AS last_incoming_category,
-  (SELECT count(*) FROM messages INDEXED BY unread_messages
-    WHERE thread_id = t.id AND is_read = 0 AND delete_after IS NULL) AS unread_count`;
+    ORDER BY timestamp DESC, id DESC LIMIT 1),
+  'unread_count', (SELECT count(*) FROM messages INDEXED BY unread_messages
+    WHERE thread_id = t.id AND is_read = 0 AND delete_after IS NULL)`;
+
+/** The `json_object` arguments of `ThreadSummaryRow`. */
+export const THREAD_SUMMARY_FIELDS = `${THREAD_FIELDS}, ${MESSAGE_FIELDS}`;
 
 export function toThread(row: ThreadRow): Thread {
   return {

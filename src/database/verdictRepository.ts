@@ -1,7 +1,8 @@
 import type {Message} from '../domain/message';
 import type {Category, Verdict} from '../domain/verdict';
 import type {Database} from './createDatabase';
-import {BODY_COLUMN, parseBody, serializeRiskDetails} from './messageRows';
+import {queryJsonRows} from './jsonRows';
+import {serializeRiskDetails} from './messageRows';
 import {createBulkStatements, createStatement} from './statements';
 import {buildSummaryStatements} from './threadSummaries';
 
@@ -28,23 +29,21 @@ export function setUserOverride(
 }
 
 /** Lists the local verdicts that `rulesVersion` did not produce. */
-export async function listOutdatedMessages(
+export function listOutdatedMessages(
   database: Database,
   rulesVersion: number,
   limit: number,
 ): Promise<OutdatedMessage[]> {
-  const rows = await database.query<
-    Omit<OutdatedMessage, 'body'> & {body_json: string}
-  >(
-    `SELECT id, thread_id AS threadId, address, normalized_address AS normalizedAddress,
-       ${BODY_COLUMN}
-     FROM messages m WHERE id IN (
+  return queryJsonRows<OutdatedMessage>(
+    database,
+    `SELECT json_object('id', id, 'threadId', thread_id, 'address', address,
+       'normalizedAddress', normalized_address, 'body', body) AS json
+     FROM messages WHERE id IN (
        SELECT id FROM messages
        WHERE (rules_version < ? OR rules_version > ?) AND direction = 'in' AND category_source = 'local'
        LIMIT ?)`,
     [rulesVersion, rulesVersion, limit],
   );
-  return rows.map(row => ({...row, body: parseBody(row)}));
 }
 
 /** Leaves a message alone when a cloud verdict has reached it meanwhile. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {createSqliteDriver} from '../../../dev/testing/sqliteDriver';
 import {createDatabase, type Database} from '../createDatabase';
-import {countMessages} from '../messageRepository';
+import {countMessages, getMessage} from '../messageRepository';
 import {saveBatch, type NewMessage} from '../syncRepository';
 import {buildSummaryStatements} from '../threadSummaries';
 
@@ -77,6 +77,17 @@ test('batches in any order leave the summaries that a full rebuild gives', async
     {seed: 1, numRuns: 300},
   );
 });
+
+test.each(['{"a": 1}', '123', 'null', 'a\\u0041 "b"\n\0c'])(
+  'the body %j is read back as the same text',
+  async body => {
+    const database = createDatabase(createSqliteDriver());
+
+    await saveBatch(database, [{...buildMessage({}), body}], []);
+
+    expect(await getMessage(database, '1')).toMatchObject({body});
+  },
+);
 
 test('saves a batch that has more parameters than one statement allows', async () => {
   const database = createDatabase(createSqliteDriver());
