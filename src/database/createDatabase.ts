@@ -44,11 +44,16 @@ const CONNECTION_PRAGMAS = [
 
 const PAGE_BYTES = 4096;
 
-/** A commit runs a checkpoint once the WAL has `pageCount` pages, and a longer WAL file then shrinks. */
+/**
+ * A commit runs a checkpoint once the WAL has `pageCount` pages. The file is then cut to twice
+ * that size, not less: the WAL always overshoots `pageCount`, and growing a file slows a commit.
+ */
 function buildWalLimitPragmas(pageCount: number): SqlStatement[] {
   return [
     createStatement(`PRAGMA wal_autocheckpoint = ${pageCount}`),
-    createStatement(`PRAGMA journal_size_limit = ${pageCount * PAGE_BYTES}`),
+    createStatement(
+      `PRAGMA journal_size_limit = ${2 * pageCount * PAGE_BYTES}`,
+    ),
   ];
 }
 

@@ -62,7 +62,7 @@ test('the database is empty after its files are deleted', async () => {
 
 describe('a write that defers its checkpoint', () => {
   const getDatabasePath = setUpDatabasePath();
-  const LARGE_WRITE_BYTES = 8_000_000;
+  const LARGE_WRITE_BYTES = 12_000_000;
 
   async function writeLargeRow() {
     const database = createDatabase(createSqliteDriver(getDatabasePath()));
