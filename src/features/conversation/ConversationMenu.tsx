@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {canReplyTo} from '../../domain/address/canReplyTo';
 import {hasSingleSender, type Thread} from '../../domain/thread';
 import {ActionMenu, type MenuAction} from '../../shared/components/ActionMenu';
+import {showToast} from '../../shared/components/showToast';
 import {useBlockSender} from '../blocked/useBlockSender';
 import {useSetBlocked} from '../blocked/useSetBlocked';
 import {useServices} from '../common/ServicesContext';
@@ -67,7 +68,17 @@ export function ConversationMenu({thread}: {thread: Thread}) {
       isBlocked ? setBlocked(thread, false) : requestBlock(thread),
   };
   const inboxActions = [
-    createMenuAction(toggles.pin, [id]),
+    // Nothing on this screen shows the pin.
+    createMenuAction(toggles.pin, [id], () =>
+      showToast({
+        position: 'top',
+        text: t(
+          thread.isPinned
+            ? 'conversation.unpinnedToast'
+            : 'conversation.pinnedToast',
+        ),
+      }),
+    ),
     createMenuAction(toggles.mute, [id]),
     createMenuAction(
       toggles.archive,

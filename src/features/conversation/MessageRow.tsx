@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import type {Message} from '../../domain/message';
 import {AppText} from '../../shared/components/AppText';
 import {CategoryChip} from '../../shared/components/CategoryChip';
@@ -85,7 +85,14 @@ export const MessageRow = memo(function MessageRow({
           />
           {/* Inside a group, a chip below the bubble would break the joined corners. */}
           {isIncoming && joinsNext && (
-            <CategoryChip category={message.displayedCategory} />
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              hitSlop={spacing.lg}
+              onPress={openDetail}
+              style={({pressed}) => pressed && styles.pressed}>
+              <CategoryChip category={message.displayedCategory} />
+            </Pressable>
           )}
         </View>
         {!joinsNext && (
@@ -111,5 +118,6 @@ const createStyles = ({colors}: Theme) =>
     outgoingLine: {justifyContent: 'flex-end'},
     joined: {paddingTop: 2},
     highlighted: {backgroundColor: colors.otpContainer},
+    pressed: {opacity: 0.7},
     senderName: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
   });

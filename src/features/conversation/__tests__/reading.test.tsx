@@ -7,6 +7,7 @@ import {
   buildRow,
   buildRows,
   OTP_CODE,
+  START_TIME,
 } from '../../../../dev/testing/factories';
 import {listMessages, listThreadIds} from '../../../../dev/testing/queries';
 import {
@@ -17,7 +18,7 @@ import {
   renderApp,
 } from '../../../../dev/testing/renderApp';
 import {HIGHLIGHT_DURATION_MS} from '../MessageList';
-import {openConversation} from './openConversation';
+import {openConversation, pressMenuItem} from './openConversation';
 
 const openMessage = (fields: Parameters<typeof buildRow>[0]) =>
   openConversation({rows: [buildRow(fields)]});
@@ -145,6 +146,14 @@ describe('content', () => {
     expect(screen.getAllByText('Safe')).toHaveLength(3);
   });
 
+  test('opens the detail from the chip of a bubble inside a group', async () => {
+    await openConversation({
+      rows: buildRows(2, index => ({date: START_TIME - 10 + index})),
+    });
+    await performAction(() => fireEvent.press(screen.getAllByText('Safe')[0]));
+    expect(await screen.findByText('Checked on this phone')).toBeOnTheScreen();
+  });
+
   test('tells a screen reader which bubbles are outgoing', async () => {
     await openConversation({
       rows: [buildRow(), buildRow({box: 'sent', body: 'Yes'})],
@@ -247,6 +256,14 @@ describe('groups', () => {
 });
 
 describe('menu', () => {
+  test('confirms a pin', async () => {
+    await openMessage({});
+    await pressMenuItem('Pin');
+    expect(
+      await screen.findByText('Pinned to the top of your Inbox'),
+    ).toBeOnTheScreen();
+  });
+
   test('archives the thread', async () => {
     const app = await openMessage({});
     await pressButton('More options');

@@ -17,6 +17,8 @@ export const conversation = {
   trustedToast:
     'Trusted. Its texts skip Review, but you’re still warned about scams.',
   untrustedToast: 'No longer trusted',
+  pinnedToast: 'Pinned to the top of your Inbox',
+  unpinnedToast: 'No longer pinned',
   message: {
     copy: 'Copy text',
     copied: 'Text copied',
