@@ -7,6 +7,7 @@ import {canReplyTo} from '../../domain/address/canReplyTo';
 import {Button} from '../../shared/components/Button';
 import {Dialog} from '../../shared/components/Dialog';
 import {IconText} from '../../shared/components/IconText';
+import {useIsCompact} from '../../shared/hooks/useIsCompact';
 import {spacing} from '../../shared/theme/tokens';
 import {useAppNavigation} from '../common/useAppNavigation';
 import {BottomBar} from '../compose/BottomBar';
@@ -17,6 +18,7 @@ import {useContact} from '../compose/useContact';
 export function GroupReplyBar({participants}: {participants: string[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
   const [isChoosing, setIsChoosing] = useState(false);
 
   function openCompose(recipient: string): void {
@@ -26,7 +28,7 @@ export function GroupReplyBar({participants}: {participants: string[]}) {
 
   return (
     <BottomBar>
-      <View style={styles.row}>
+      <View style={isCompact ? styles.column : styles.row}>
         <IconText icon={Info} text={t('conversation.group.notice')} />
         <Button
           variant="outlined"
@@ -63,9 +65,9 @@ function MemberRow({address, onPress}: {address: string; onPress: () => void}) {
 }
 
 const styles = StyleSheet.create({
+  column: {gap: spacing.sm},
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

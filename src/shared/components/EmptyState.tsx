@@ -71,10 +71,11 @@ const createStyles = ({colors}: Theme) =>
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: spacing.xxl,
+      paddingHorizontal: spacing.xxl,
+      paddingTop: spacing.sm,
       paddingBottom: FLOATING_BUTTON_CLEARANCE,
     },
-    compactContent: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+    compactContent: {paddingHorizontal: spacing.lg},
     compactIcon: {marginBottom: spacing.sm},
     ring: {
       padding: spacing.xl,
