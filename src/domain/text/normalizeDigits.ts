@@ -1,8 +1,11 @@
 import {memoize} from '../memoize';
 
-/** Faster than `\p{Nd}`. Its ranges hold every other digit, but no CJK ideograph or typographic punctuation. */
-const POSSIBLE_NON_ASCII_DIGIT =
-  /[\u0660-\u1c59\ua620-\uabf9\ud800-\ud83b\ud83e\uff10-\uff19]/;
+/**
+ * Character class ranges that hold every decimal digit outside ASCII, and some letters. They scan
+ * three times as fast as `\p{Nd}`.
+ */
+export const NON_ASCII_DIGIT_RANGES = String.raw`\u0660-\u0669\u06f0-\u06f9\u07c0-\u07c9\u0966-\u096f\u09e6-\u1c59\ua620-\uabf9\ud800-\ud83b\ud83e\uff10-\uff19`;
+const POSSIBLE_NON_ASCII_DIGIT = new RegExp(`[${NON_ASCII_DIGIT_RANGES}]`);
 const DECIMAL_DIGIT = /\p{Nd}/u;
 const NON_ASCII_DIGITS = /\p{Nd}(?<![0-9])/gu;
 
