@@ -76,7 +76,6 @@ export function InboxLayout({tab, children}: InboxLayoutProps) {
           placeholder={t('inbox.search.placeholder')}
           maxLength={MAX_QUERY_LENGTH}
         />
-
         <ImportStatus />
         {!isSearching && <AccessBanner />}
       </View>

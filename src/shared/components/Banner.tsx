@@ -50,7 +50,6 @@ export function Banner({
           styles.message,
           {flexBasis: MIN_MESSAGE_WIDTH * fontScale},
           !action && styles.textOnly,
-
           hasActionRow && styles.fullRow,
         ]}>
         {!isCompact && <Icon size={20} color={color} />}
